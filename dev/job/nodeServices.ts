@@ -1,0 +1,43 @@
+import { readFile } from 'node:fs/promises';
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import type { EngineServices, SkiaApi } from '@/services';
+import type { FileSystem } from '@/services/fileSystem';
+import { createPdfiumRasterizer } from '../shared/pdfiumRasterizer';
+import { nodeFontLoader } from './nodeFontLoader';
+import { createSharpImageConverter } from './sharpImageConverter';
+
+// These two CommonJS builds have no type declarations. Only CanvasKit's full
+// build encodes JPEG.
+const initializeCanvasKit: () => Promise<unknown> = require('canvaskit-wasm/bin/full/canvaskit');
+const createSkiaApi: (canvasKit: unknown) => SkiaApi =
+  require('@shopify/react-native-skia/lib/commonjs/skia/web').JsiSkApi;
+
+let skiaPromise: Promise<SkiaApi> | undefined;
+let pdfiumPromise: Promise<PDFiumLibrary> | undefined;
+
+export function loadSkia(): Promise<SkiaApi> {
+  skiaPromise ??= initializeCanvasKit().then(createSkiaApi);
+  return skiaPromise;
+}
+
+export function loadPdfium(): Promise<PDFiumLibrary> {
+  pdfiumPromise ??= readFile(
+    require.resolve('@hyzyla/pdfium/pdfium.wasm'),
+  ).then(bytes =>
+    PDFiumLibrary.init({ wasmBinary: new Uint8Array(bytes).buffer }),
+  );
+  return pdfiumPromise;
+}
+
+export async function createNodeServices(
+  fileSystem: FileSystem,
+): Promise<EngineServices> {
+  const skia = await loadSkia();
+  return {
+    skia,
+    fileSystem,
+    imageConverter: createSharpImageConverter(fileSystem),
+    pdfRasterizer: createPdfiumRasterizer(loadPdfium, skia, fileSystem),
+    fontLoader: nodeFontLoader,
+  };
+}

@@ -1,0 +1,31 @@
+import type {
+  FilterMode,
+  MipmapMode,
+  SkCanvas,
+  SkImage,
+} from '@shopify/react-native-skia';
+import type { SkiaApi } from '@/services';
+import type { Rect } from '@/types/geometry';
+
+// Skia's enum values. Importing the enums would load React Native.
+const LINEAR_FILTER: FilterMode = 1;
+const NEAREST_MIPMAP: MipmapMode = 1;
+
+/** Draws all of `image` into `target`. Mipmaps keep thin strokes in a large reduction. */
+export function drawImageInRect(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  image: SkImage,
+  target: Rect,
+): void {
+  const paint = skia.Paint();
+  canvas.drawImageRectOptions(
+    image,
+    skia.XYWHRect(0, 0, image.width(), image.height()),
+    skia.XYWHRect(target.x, target.y, target.w, target.h),
+    LINEAR_FILTER,
+    NEAREST_MIPMAP,
+    paint,
+  );
+  paint.dispose();
+}

@@ -1,0 +1,53 @@
+import type { ClipOp, SkCanvas } from '@shopify/react-native-skia';
+import type { SkiaApi } from '@/services';
+import type { Size } from '@/types/geometry';
+import { composeMatrices, createRectTransform } from '../geometry/matrix';
+import { FULL_RECT } from '../project/pages';
+import { drawImageInRect } from './drawImage';
+import { computePageGeometry } from './pageGeometry';
+import type { PageLayout, Placement } from './pageLayout';
+import type { PageResources } from './pageResources';
+
+// Skia's enum value. Importing the enum would load React Native.
+const INTERSECT: ClipOp = 1;
+
+function drawPlacement(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  { page, rectPt }: Placement,
+  resources: PageResources,
+): void {
+  const sourceImage = resources.images.get(page.id);
+  if (!sourceImage) {
+    throw new Error(`resources has no image for page ${page.id}`);
+  }
+  const { sourceToContent } = computePageGeometry(page);
+  canvas.save();
+  canvas.clipRect(
+    skia.XYWHRect(rectPt.x, rectPt.y, rectPt.w, rectPt.h),
+    INTERSECT,
+    false,
+  );
+  canvas.concat(composeMatrices(sourceToContent, createRectTransform(rectPt)));
+  drawImageInRect(skia, canvas, sourceImage, FULL_RECT);
+  canvas.restore();
+}
+
+/** Draws `layout` over `size` at the canvas origin, for thumbnails, the Page tool and the export. */
+export function drawPage(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  layout: PageLayout,
+  resources: PageResources,
+  size: Size,
+): void {
+  canvas.save();
+  canvas.scale(
+    size.width / layout.sizePt.width,
+    size.height / layout.sizePt.height,
+  );
+  for (const placement of layout.placements) {
+    drawPlacement(skia, canvas, placement, resources);
+  }
+  canvas.restore();
+}

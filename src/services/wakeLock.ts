@@ -1,0 +1,5 @@
+/** Keeps the screen on during long work. */
+export interface WakeLock {
+  acquireLock(): Promise<void>;
+  releaseLock(): Promise<void>;
+}
