@@ -31,6 +31,14 @@ export function listSourcePages(pages: Page[]): SourcePage[] {
   );
 }
 
+export function getSourcePage(pages: Page[], pageId: string): SourcePage {
+  const page = listSourcePages(pages).find(({ id }) => id === pageId);
+  if (!page) {
+    throw new Error(`No source page has pageId ${pageId}`);
+  }
+  return page;
+}
+
 /** Applies `transform` to every source page, including both sides of each composite. */
 export function mapSourcePages(
   pages: Page[],

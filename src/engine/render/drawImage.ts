@@ -17,8 +17,12 @@ export function drawImageInRect(
   canvas: SkCanvas,
   image: SkImage,
   target: Rect,
+  colorMatrix?: number[],
 ): void {
   const paint = skia.Paint();
+  if (colorMatrix) {
+    paint.setColorFilter(skia.ColorFilter.MakeMatrix(colorMatrix));
+  }
   canvas.drawImageRectOptions(
     image,
     skia.XYWHRect(0, 0, image.width(), image.height()),

@@ -4,12 +4,17 @@ import type { Size } from '@/types/geometry';
 import { composeMatrices, createRectTransform } from '../geometry/matrix';
 import { FULL_RECT } from '../project/pages';
 import { drawImageInRect } from './drawImage';
+import { drawOverlays } from './drawOverlays';
 import { computePageGeometry } from './pageGeometry';
 import type { PageLayout, Placement } from './pageLayout';
-import type { PageResources } from './pageResources';
+import { getResourceImage, type PageResources } from './pageResources';
 
 // Skia's enum value. Importing the enum would load React Native.
 const INTERSECT: ClipOp = 1;
+
+const LUMA_ROW = [0.299, 0.587, 0.114, 0, 0];
+const ALPHA_ROW = [0, 0, 0, 1, 0];
+const GRAYSCALE_MATRIX = [LUMA_ROW, LUMA_ROW, LUMA_ROW, ALPHA_ROW].flat();
 
 function drawPlacement(
   skia: SkiaApi,
@@ -17,10 +22,8 @@ function drawPlacement(
   { page, rectPt }: Placement,
   resources: PageResources,
 ): void {
-  const sourceImage = resources.images.get(page.id);
-  if (!sourceImage) {
-    throw new Error(`resources has no image for page ${page.id}`);
-  }
+  const sourceImage = getResourceImage(resources, page.id);
+  const colorMatrix = page.filter === 'gray' ? GRAYSCALE_MATRIX : undefined;
   const { sourceToContent } = computePageGeometry(page);
   canvas.save();
   canvas.clipRect(
@@ -29,7 +32,8 @@ function drawPlacement(
     false,
   );
   canvas.concat(composeMatrices(sourceToContent, createRectTransform(rectPt)));
-  drawImageInRect(skia, canvas, sourceImage, FULL_RECT);
+  drawImageInRect(skia, canvas, sourceImage, FULL_RECT, colorMatrix);
+  drawOverlays(skia, canvas, page, resources);
   canvas.restore();
 }
 

@@ -38,6 +38,17 @@ function computeRasterSize(
   return scaleToPixels(page.sourceSize, scale);
 }
 
+export function getResourceImage(
+  { images }: PageResources,
+  key: string,
+): SkImage {
+  const image = images.get(key);
+  if (!image) {
+    throw new Error(`resources.images has no entry for key ${key}`);
+  }
+  return image;
+}
+
 export function disposePageResources({ images }: PageResources): void {
   images.forEach(image => image.dispose());
 }
