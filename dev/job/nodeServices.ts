@@ -29,10 +29,12 @@ export function loadPdfium(): Promise<PDFiumLibrary> {
   return pdfiumPromise;
 }
 
+/** `loadedSkia` is for a caller that already has a CanvasKit instance. */
 export async function createNodeServices(
   fileSystem: FileSystem,
+  loadedSkia?: SkiaApi,
 ): Promise<EngineServices> {
-  const skia = await loadSkia();
+  const skia = loadedSkia ?? (await loadSkia());
   return {
     skia,
     fileSystem,

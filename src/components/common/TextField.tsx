@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { controlHeight, radius, spacing, typography, useColors } from '@/theme';
+import { AppText } from './AppText';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Shown under the field unless there is an error. */
+  hint?: string;
+  error?: string;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  ...inputProps
+}: Props): ReactNode {
+  const colors = useColors();
+  // Unlike Text, TextInput treats left and right as physical sides.
+  const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
+  const hasError = error !== undefined;
+  return (
+    <View style={styles.field}>
+      <AppText variant="captionStrong" color="textSecondary">
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        {...inputProps}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          {
+            textAlign,
+            color: colors.text,
+            backgroundColor: colors.surface,
+            borderColor: hasError ? colors.danger : colors.inputBorder,
+          },
+        ]}
+      />
+      {hasError && (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="danger"
+        >
+          {error}
+        </AppText>
+      )}
+      {!hasError && hint !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  input: {
+    minHeight: controlHeight.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    fontSize: typography.heading.fontSize,
+  },
+  multiline: { minHeight: 2 * controlHeight.button, textAlignVertical: 'top' },
+});

@@ -1,0 +1,114 @@
+import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { useServices } from '@/contexts/AppContext';
+import { movePage } from '@/engine/project/arrangePages';
+import type { PageSelection } from '@/hooks/usePageSelection';
+import { useUpdateProject } from '@/hooks/useProject';
+import { useUnlockPages } from '@/hooks/useUnlockPages';
+import { useAppNavigation } from '@/navigation/routes';
+import { spacing } from '@/theme';
+import type { Page } from '@/types/page';
+import type { Project } from '@/types/project';
+import { PageTile } from './PageTile';
+
+const MIN_COLUMN_WIDTH = 120;
+
+interface Props {
+  project: Project;
+  selection: PageSelection;
+}
+
+/** The scrolling grid of pages. `children` appear above it. */
+export function PageGrid({
+  project,
+  selection,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const navigation = useAppNavigation();
+  const updateProject = useUpdateProject(project.id);
+  const unlockPages = useUnlockPages(project.pdfSources);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const columnCount = Math.max(
+    2,
+    Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH),
+  );
+  const { mode, pageIds } = selection;
+
+  const openPage = useCallback(
+    (page: Page) =>
+      unlockPages([page], () =>
+        navigation.navigate('PageTool', {
+          projectId: project.id,
+          pageId: page.id,
+        }),
+      ),
+    [unlockPages, navigation, project.id],
+  );
+
+  const reorderPage = useCallback(
+    (fromIndex: number, toIndex: number) => {
+      if (fromIndex !== toIndex) {
+        updateProject(({ pages }) => ({
+          pages: movePage(pages, fromIndex, toIndex),
+        }));
+        AccessibilityInfo.announceForAccessibility(
+          t('editor.moved', { number: toIndex + 1 }),
+        );
+      }
+    },
+    [updateProject, t],
+  );
+
+  function renderTile(page: Page, index: number): ReactNode {
+    const sideNames = [t('editor.front'), t('editor.back')];
+    return (
+      <PageTile
+        pdfSources={project.pdfSources}
+        formValues={project.formValues}
+        page={page}
+        index={index}
+        pageCount={project.pages.length}
+        isSelected={mode && pageIds.includes(page.id)}
+        caption={
+          mode === 'combine' ? sideNames[pageIds.indexOf(page.id)] : undefined
+        }
+        disabled={mode === 'combine' && page.sourceType === 'composite'}
+        onPress={mode ? selection.togglePage : openPage}
+        onMove={reorderPage}
+      />
+    );
+  }
+
+  return (
+    <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      {children}
+      <Sortable.Grid
+        data={project.pages}
+        renderItem={({ item, index }) => renderTile(item, index)}
+        columns={columnCount}
+        rowGap={spacing.md}
+        columnGap={spacing.md}
+        scrollableRef={scrollRef}
+        sortEnabled={!mode}
+        itemEntering={null}
+        itemExiting={null}
+        onDragStart={() => haptics.playEffect('impact')}
+        onOrderChange={() => haptics.playEffect('selection')}
+        onDragEnd={({ fromIndex, toIndex }) => reorderPage(fromIndex, toIndex)}
+      />
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, gap: spacing.md },
+});

@@ -1,0 +1,33 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { useServices } from '@/contexts/AppContext';
+import { useToastControls } from '@/contexts/ToastContext';
+import { useAppForeground } from '@/hooks/useAppForeground';
+
+/** Renders nothing unless the system limits the app to selected photos. */
+export function LimitedAccessNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  const { showError } = useToastControls();
+  const [isLimited, setIsLimited] = useState(false);
+
+  const checkAccess = useCallback(() => {
+    permissions.hasLimitedPhotoAccess().then(setIsLimited, showError);
+  }, [permissions, showError]);
+  useEffect(checkAccess, [checkAccess]);
+  useAppForeground(checkAccess);
+
+  return (
+    isLimited && (
+      <Notice message={t('import.limitedAccess')}>
+        <Button
+          variant="secondary"
+          label={t('import.changeAccess')}
+          onPress={() => permissions.openSettings().catch(showError)}
+        />
+      </Notice>
+    )
+  );
+}
