@@ -7,8 +7,9 @@ import type {
   SkImage,
 } from '@shopify/react-native-skia';
 import type { EngineServices, SkiaApi } from '@/services';
-import type { Size } from '@/types/geometry';
+import type { Rect, Size } from '@/types/geometry';
 import { AppError } from '@/utils/errors';
+import { convertSizeToRect } from '../geometry/shapes';
 
 // Skia's enum values. Importing the enums would load React Native.
 const JPEG_FORMAT: ImageFormat = 3;
@@ -103,9 +104,16 @@ export function encodePng(image: SkImage): Uint8Array {
   return encodeImage(image, PNG_FORMAT, 100);
 }
 
-/** Returns unpremultiplied RGBA bytes, row by row. */
-export function readRgbaPixels(image: SkImage): Uint8Array {
-  const pixels = image.readPixels(0, 0, createRgbaInfo(getImageSize(image)));
+/** Returns unpremultiplied RGBA bytes, row by row, of a region or of the whole image. */
+export function readRgbaPixels(
+  image: SkImage,
+  { x, y, w, h }: Rect = convertSizeToRect(getImageSize(image)),
+): Uint8Array {
+  const pixels = image.readPixels(
+    x,
+    y,
+    createRgbaInfo({ width: w, height: h }),
+  );
   if (!pixels) {
     throw new Error(
       `Cannot read the pixels of a ${image.width()}x${image.height()} image`,
