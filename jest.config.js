@@ -1,4 +1,4 @@
-const ENGINE_DIRECTORIES = 'data,engine,i18n,job,storage,store,utils';
+const ENGINE_DIRECTORIES = 'data,engine,i18n,job,storage,store,theme,utils';
 const PHONE_DIRECTORIES = 'acceptance,components,hooks,screens,services';
 
 // Packages that publish untranspiled or ES module code.

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useEngine, usePasswordStore } from '@/contexts/AppContext';
 import {
@@ -14,6 +15,7 @@ type Thumbnail =
 
 export function useThumbnail(pdfState: PdfState, page: Page): Thumbnail {
   const engine = useEngine();
+  const isFocused = useIsFocused();
   const path = resolveThumbnailPath(engine, pdfState, page);
   const unlockCount = usePasswordStore(state => state.unlockCount);
   const [result, setResult] = useState<{
@@ -36,6 +38,10 @@ export function useThumbnail(pdfState: PdfState, page: Page): Thumbnail {
   );
 
   useEffect(() => {
+    // A screen under the Page tool must not decode a source after every edit.
+    if (!isFocused) {
+      return;
+    }
     const controller = new AbortController();
     void loadThumbnail(controller.signal).then(thumbnail => {
       if (!controller.signal.aborted) {
@@ -43,7 +49,7 @@ export function useThumbnail(pdfState: PdfState, page: Page): Thumbnail {
       }
     });
     return () => controller.abort();
-  }, [path, unlockCount]);
+  }, [path, unlockCount, isFocused]);
 
   return result?.path === path ? result.thumbnail : { status: 'loading' };
 }

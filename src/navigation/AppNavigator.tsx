@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
+import { AboutScreen } from '@/screens/AboutScreen';
 import { CornersScreen } from '@/screens/CornersScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { ExportScreen } from '@/screens/ExportScreen';
@@ -52,6 +53,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ExportPreview" component={ExportPreviewScreen} />
         <Stack.Screen name="Signatures" component={SignaturesScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
         {/* The iOS swipe-back gesture would take over drags on these screens. */}
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
           <Stack.Screen name="Scanner" component={ScannerScreen} />

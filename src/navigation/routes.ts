@@ -28,6 +28,7 @@ export type StackRoutes = {
   ExportPreview: { projectId: string };
   Signatures: undefined;
   NewSignature: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Route extends keyof StackRoutes> =

@@ -8,6 +8,7 @@ import {
 import { createProject } from '@/engine/project/createProject';
 import { MAX_PAGE_COUNT } from '@/engine/project/pages';
 import type { PickedFile } from '@/services/pickers';
+import { classifyWriteError } from '@/storage/freeSpace';
 import type { SourcePage } from '@/types/page';
 import type { Project } from '@/types/project';
 import { getErrorCode, type ErrorCode } from '@/utils/errors';
@@ -134,7 +135,12 @@ export function createImportStore({
           try {
             addedPages.push(...(await addFile(request, file)));
           } catch (error) {
-            reportIssue(file, getErrorCode(error));
+            const cause = await classifyWriteError(
+              engine.fileSystem,
+              error,
+              file.bytes ?? 0,
+            );
+            reportIssue(file, getErrorCode(cause));
           }
         }
         set({ progress: null });

@@ -1,3 +1,6 @@
+// Gesture callbacks call these functions on the UI thread.
+'worklet';
+
 import type { Point, Quad, Rect } from '@/types/geometry';
 
 /** A 3x3 projective transform in row-major order, the layout that Skia accepts. */

@@ -1,3 +1,6 @@
+// Gesture callbacks call these functions on the UI thread.
+'worklet';
+
 import type { Point, Quad, Rect, Size } from '@/types/geometry';
 
 export function convertRectToQuad({ x, y, w, h }: Rect): Quad {
