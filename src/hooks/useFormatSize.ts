@@ -1,10 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import {
+  MAX_FRACTION_DIGITS,
+  roundSize,
+  type SizeLimits,
+} from '@/utils/byteSize';
 
-/** Sizes round up, so a file over a limit never reads as equal to it. */
-export function useFormatSize(): (bytes: number) => string {
+/** Returns a formatter whose sizes share the unit of `limits` and never round across them. */
+export function useFormatSize(
+  limits: SizeLimits = { maxBytes: null },
+): (bytes: number) => string {
   const { t } = useTranslation();
-  return bytes =>
-    bytes < 1_000_000
-      ? t('units.kilobytes', { value: Math.ceil(bytes / 1000) })
-      : t('units.megabytes', { value: Math.ceil(bytes / 10_000) / 100 });
+  return bytes => {
+    const { value, unit } = roundSize(bytes, limits);
+    return t(unit === 'MB' ? 'units.megabytes' : 'units.kilobytes', {
+      value,
+      formatParams: { value: { maximumFractionDigits: MAX_FRACTION_DIGITS } },
+    });
+  };
 }
