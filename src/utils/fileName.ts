@@ -28,6 +28,14 @@ export function sanitizeBaseName(name: string): string {
   );
 }
 
+function chooseBaseName(typedName: string, fallbackName: string): string {
+  return (
+    sanitizeBaseName(typedName) ||
+    sanitizeBaseName(fallbackName) ||
+    DEFAULT_BASE_NAME
+  );
+}
+
 /** Returns the name on disk. Truncation never removes `suffix` or `extension`. */
 export function createFileName(
   typedName: string,
@@ -35,10 +43,7 @@ export function createFileName(
   extension: ExportFormat,
   suffix = '',
 ): string {
-  const baseName =
-    sanitizeBaseName(typedName) ||
-    sanitizeBaseName(fallbackName) ||
-    DEFAULT_BASE_NAME;
+  const baseName = chooseBaseName(typedName, fallbackName);
   const ending = `${suffix}.${extension}`;
   const characters = [...baseName].slice(
     0,
@@ -48,4 +53,18 @@ export function createFileName(
     characters.pop();
   }
   return trimBaseName(characters.join('')) + ending;
+}
+
+/**
+ * Names one PDF of a split export. The suffix reuses a separator of the name,
+ * because some portals refuse underscores, hyphens or spaces.
+ */
+export function createPartFileName(
+  typedName: string,
+  fallbackName: string,
+  partNumber: number,
+): string {
+  const separator = /[_ -]/.exec(chooseBaseName(typedName, fallbackName))?.[0];
+  const label = separator ? `${separator}part` : 'Part';
+  return createFileName(typedName, fallbackName, 'pdf', label + partNumber);
 }
