@@ -8,6 +8,9 @@ import { convertPathToUri } from './fileUri';
 /** On iOS the scanner plugin writes files with this prefix into Documents. */
 const SCANNER_FILE_PREFIX = 'DOCUMENT_SCAN_';
 
+/** Android copies each chunk into the Java heap, which a whole export could exceed. */
+const WRITE_CHUNK_BYTES = 4_000_000;
+
 // Bytes go through expo-file-system, because react-native-fs carries them as base64.
 function getFile(path: string): File {
   return new File(convertPathToUri(path));
@@ -83,9 +86,11 @@ export const fileSystem: FileSystem = {
     const file = getFile(path);
     file.create({ overwrite: true });
     // On Android `file.write` ignores a short write to a full disk.
-    consumeHandle(file.open(FileMode.WriteOnly), handle =>
-      handle.writeBytes(bytes),
-    );
+    consumeHandle(file.open(FileMode.WriteOnly), handle => {
+      for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
+        handle.writeBytes(bytes.subarray(offset, offset + WRITE_CHUNK_BYTES));
+      }
+    });
   },
 
   async copyFile(sourcePath, targetPath) {
