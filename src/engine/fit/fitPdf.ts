@@ -1,0 +1,145 @@
+import { findFitSettings } from './findFitSettings';
+import {
+  BEST_SETTINGS,
+  MIN_QUALITY,
+  SMALLEST_SETTINGS,
+  type FitSettings,
+} from './fitSettings';
+import type { PdfContent, PdfDraft, PdfEngine } from './pdfEngine';
+
+export interface FittedPdf<Draft extends PdfDraft> {
+  draft: Draft;
+  settings: FitSettings;
+}
+
+/** Stops encoding as soon as the file is known to exceed `maxBytes`. */
+async function isDraftWithinLimit(
+  engine: PdfEngine,
+  draft: PdfDraft,
+  settings: FitSettings,
+  maxBytes: number,
+): Promise<boolean> {
+  let minBytes = draft.overheadBytes;
+  for (const page of draft.imagePages) {
+    if (minBytes > maxBytes) {
+      return false;
+    }
+    minBytes += await engine.measurePage(page, settings);
+  }
+  return (
+    minBytes <= maxBytes && (await draft.measureFile(settings)) <= maxBytes
+  );
+}
+
+/** Returns the best settings at which the whole file fits `maxBytes`, or null. */
+async function fitDraft(
+  engine: PdfEngine,
+  draft: PdfDraft,
+  maxBytes: number,
+): Promise<FitSettings | null> {
+  const { imagePages, overheadBytes } = draft;
+  let maxImageBytes = maxBytes - overheadBytes;
+  while (maxImageBytes >= 0) {
+    const settings = await findFitSettings(engine, imagePages, maxImageBytes);
+    if (!settings || (await draft.measureFile(settings)) <= maxBytes) {
+      return settings;
+    }
+    // The digits that overheadBytes omits exceeded the limit: exclude these settings.
+    maxImageBytes = -1;
+    for (const page of imagePages) {
+      maxImageBytes += await engine.measurePage(page, settings);
+    }
+  }
+  return null;
+}
+
+/** Returns the draft in which a source stays copied only if that is no larger than its smallest JPEGs. */
+async function createCompactDraft<Draft extends PdfDraft>(
+  engine: PdfEngine<Draft>,
+  copyDraft: Draft,
+): Promise<Draft> {
+  const { content } = copyDraft;
+
+  async function isRasterSmaller(sourcePath: string): Promise<boolean> {
+    const pages = content.copiedPages.filter(
+      page => page.sourcePath === sourcePath,
+    );
+    const { overheadBytes: copyBytes } =
+      pages.length === content.pages.length
+        ? copyDraft
+        : await engine.createDraft({ ...content, pages, copiedPages: pages });
+    return isDraftWithinLimit(
+      engine,
+      await engine.createDraft({ ...content, pages, copiedPages: [] }),
+      SMALLEST_SETTINGS,
+      copyBytes - 1,
+    );
+  }
+
+  let { copiedPages } = content;
+  for (const sourcePath of new Set(copiedPages.map(page => page.sourcePath))) {
+    if (await isRasterSmaller(sourcePath)) {
+      copiedPages = copiedPages.filter(page => page.sourcePath !== sourcePath);
+    }
+  }
+  return copiedPages === content.copiedPages
+    ? copyDraft
+    : engine.createDraft({ ...content, copiedPages });
+}
+
+/**
+ * Keeps all of `content.copiedPages` if the other pages then fit at 200 dpi,
+ * and otherwise searches the compact draft. Returns the smallest file when
+ * nothing fits.
+ */
+export async function fitPdf<Draft extends PdfDraft>(
+  engine: PdfEngine<Draft>,
+  content: PdfContent,
+  maxBytes: number | null,
+): Promise<FittedPdf<Draft>> {
+  const copyDraft = await engine.createDraft(content);
+  const copySettings =
+    maxBytes === null
+      ? BEST_SETTINGS
+      : await fitDraft(engine, copyDraft, maxBytes);
+  const copyResult = {
+    draft: copyDraft,
+    settings: copySettings ?? SMALLEST_SETTINGS,
+  };
+  if (copySettings?.dpi === BEST_SETTINGS.dpi) {
+    return copyResult;
+  }
+
+  const draft = await createCompactDraft(engine, copyDraft);
+  if (draft === copyDraft) {
+    return copyResult;
+  }
+  const settings =
+    (await fitDraft(engine, draft, maxBytes)) ?? SMALLEST_SETTINGS;
+  const bytes = await draft.measureFile(settings);
+  // Sources are compared one by one, so their joint copy can still be smaller.
+  const isCopySmaller =
+    bytes > maxBytes &&
+    (await isDraftWithinLimit(engine, copyDraft, copyResult.settings, bytes));
+  return isCopySmaller ? copyResult : { draft, settings };
+}
+
+/** Returns whether `fitPdf` would fit `content` at `minDpi` or better, without searching the quality. */
+export async function canFitPdf(
+  engine: PdfEngine,
+  content: PdfContent,
+  maxBytes: number,
+  minDpi: number,
+): Promise<boolean> {
+  function canFitDraft(draft: PdfDraft, dpi: number): Promise<boolean> {
+    const settings = { dpi, quality: MIN_QUALITY };
+    return isDraftWithinLimit(engine, draft, settings, maxBytes);
+  }
+
+  const copyDraft = await engine.createDraft(content);
+  return (
+    (content.copiedPages.length > 0 &&
+      (await canFitDraft(copyDraft, BEST_SETTINGS.dpi))) ||
+    canFitDraft(await createCompactDraft(engine, copyDraft), minDpi)
+  );
+}

@@ -1,0 +1,16 @@
+export interface FitSettings {
+  dpi: number;
+  /** An integer from `MIN_QUALITY` to `MAX_QUALITY`. */
+  quality: number;
+}
+
+/** In order of preference. */
+export const DPI_STEPS = [200, 150, 120, 100];
+export const MIN_QUALITY = 30;
+export const MAX_QUALITY = 95;
+
+export const BEST_SETTINGS: FitSettings = { dpi: 200, quality: MAX_QUALITY };
+export const SMALLEST_SETTINGS: FitSettings = {
+  dpi: 100,
+  quality: MIN_QUALITY,
+};

@@ -1,0 +1,32 @@
+import type { Page, SourcePage } from '@/types/page';
+import type { FitSettings } from './fitSettings';
+
+export interface PdfContent {
+  title: string;
+  /** In output order. */
+  pages: Page[];
+  /** The members of `pages` that are copied from their PDF, text intact. */
+  copiedPages: SourcePage[];
+}
+
+/** A PDF that is complete except for the images of `imagePages`. */
+export interface PdfDraft {
+  content: PdfContent;
+  imagePages: Page[];
+  /** The file size with empty images. Real lengths and offsets add a few digits to it. */
+  overheadBytes: number;
+  /** Returns the exact file size. */
+  measureFile(settings: FitSettings): Promise<number>;
+}
+
+/**
+ * The sizes that the search needs. Results are cached, so repeating a call is
+ * free. One page is decoded at a time: a call for another page costs a decode.
+ */
+export interface PdfEngine<Draft extends PdfDraft = PdfDraft> {
+  /** Returns the approximate bytes of the page's image, from a small sample. */
+  estimatePage(page: Page, settings: FitSettings): Promise<number>;
+  /** Encodes the whole page and returns the exact bytes of its image. */
+  measurePage(page: Page, settings: FitSettings): Promise<number>;
+  createDraft(content: PdfContent): Promise<Draft>;
+}
