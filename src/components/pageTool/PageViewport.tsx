@@ -1,0 +1,86 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { DirectionView } from '@/components/common/DirectionView';
+import { LoadingView } from '@/components/common/LoadingView';
+import { StatusView } from '@/components/common/StatusView';
+import type { PageEditor } from '@/hooks/usePageEditor';
+import { usePagePreview } from '@/hooks/usePagePreview';
+import { useUnlockPages } from '@/hooks/useUnlockPages';
+import { radius, spacing, useColors } from '@/theme';
+import type { Size } from '@/types/geometry';
+import { getErrorCode } from '@/utils/errors';
+import { PageCanvas } from './PageCanvas';
+
+/** The area that shows one page, with its loading and error states. */
+export function PageViewport({ editor }: { editor: PageEditor }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const unlockPages = useUnlockPages(editor.project.pdfSources);
+  const { preview, annotationPictures, isRendering, error, reloadPreview } =
+    usePagePreview(editor);
+  const [viewportSize, setViewportSize] = useState<Size>();
+
+  if (error) {
+    return (
+      <ScrollView contentContainerStyle={styles.error}>
+        <StatusView
+          icon={ImageOff}
+          tone="warning"
+          title={t('pageTool.renderFailed')}
+          message={t(`errors.${getErrorCode(error)}`)}
+        >
+          <Button
+            label={t('common.retry')}
+            onPress={() => unlockPages([editor.page], reloadPreview)}
+          />
+        </StatusView>
+      </ScrollView>
+    );
+  }
+  return (
+    <DirectionView
+      testID="page-viewport"
+      direction="ltr"
+      aria-busy={isRendering}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setViewportSize({ width: layout.width, height: layout.height })
+      }
+      style={[styles.viewport, { backgroundColor: colors.surfaceMuted }]}
+    >
+      {preview && annotationPictures && viewportSize ? (
+        <PageCanvas
+          editor={editor}
+          preview={preview}
+          annotationPictures={annotationPictures}
+          viewportSize={viewportSize}
+        />
+      ) : (
+        <LoadingView />
+      )}
+      {preview && isRendering && (
+        <View style={[styles.progress, { backgroundColor: colors.surface }]}>
+          <ActivityIndicator
+            color={colors.accent}
+            aria-label={t('common.loading')}
+          />
+        </View>
+      )}
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  error: { flexGrow: 1, padding: spacing.lg },
+  progress: {
+    position: 'absolute',
+    top: spacing.sm,
+    end: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radius.pill,
+    pointerEvents: 'none',
+  },
+});

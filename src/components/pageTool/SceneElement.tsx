@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { Scene } from '@/engine/edit/scene';
+import type { Rect } from '@/types/geometry';
+
+interface ElementAction {
+  name: string;
+  /** Omitted for the standard actions, which the system names. */
+  label?: string;
+  performAction: () => void;
+}
+
+interface Props extends ViewProps {
+  scene: Scene;
+  /** In scene coordinates. */
+  rect: Rect;
+  actions?: ElementAction[];
+}
+
+/** An invisible view that exposes one part of the canvas to screen readers. */
+export function SceneElement({
+  scene: { viewportSize },
+  rect,
+  actions = [],
+  ...props
+}: Props): ReactNode {
+  return (
+    <View
+      accessible
+      {...props}
+      accessibilityActions={actions.map(({ name, label }) => ({
+        name,
+        ...(label && { label }),
+      }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions
+          .find(({ name }) => name === nativeEvent.actionName)
+          ?.performAction()
+      }
+      style={[
+        styles.element,
+        {
+          left: viewportSize.width / 2 + rect.x,
+          top: viewportSize.height / 2 + rect.y,
+          width: rect.w,
+          height: rect.h,
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  element: { position: 'absolute' },
+});

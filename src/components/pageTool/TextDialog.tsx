@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PromptDialog } from '@/components/common/PromptDialog';
+
+const MAX_TEXT_LENGTH = 500;
+
+interface Props {
+  initialText: string;
+  onSubmit: (text: string) => void;
+  onClose: () => void;
+}
+
+export function TextDialog({
+  initialText,
+  onSubmit,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [error, setError] = useState<string>();
+
+  function submitText(typedText: string): void {
+    const text = typedText.trim();
+    if (text === '') {
+      setError(t('pageTool.text.required'));
+    } else if (text.length > MAX_TEXT_LENGTH) {
+      setError(t('pageTool.text.tooLong', { max: MAX_TEXT_LENGTH }));
+    } else {
+      onClose();
+      onSubmit(text);
+    }
+  }
+
+  return (
+    <PromptDialog
+      title={t('pageTool.add.kinds.text')}
+      label={t('pageTool.text.label')}
+      submitLabel={t('common.save')}
+      initialText={initialText}
+      error={error}
+      inputProps={{ multiline: true }}
+      onSubmit={submitText}
+      onClose={onClose}
+    />
+  );
+}
