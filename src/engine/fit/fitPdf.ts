@@ -98,10 +98,10 @@ export async function fitPdf<Draft extends PdfDraft>(
   maxBytes: number | null,
 ): Promise<FittedPdf<Draft>> {
   const copyDraft = await engine.createDraft(content);
-  const copySettings =
-    maxBytes === null
-      ? BEST_SETTINGS
-      : await fitDraft(engine, copyDraft, maxBytes);
+  if (maxBytes === null) {
+    return { draft: copyDraft, settings: BEST_SETTINGS };
+  }
+  const copySettings = await fitDraft(engine, copyDraft, maxBytes);
   const copyResult = {
     draft: copyDraft,
     settings: copySettings ?? SMALLEST_SETTINGS,
