@@ -1,0 +1,97 @@
+import type { PDFDict } from '@cantoo/pdf-lib';
+import type { Rect, Size } from '@/types/geometry';
+import {
+  composeMatrices,
+  createRectTransform,
+  createScale,
+  invertMatrix,
+  transformQuad,
+  type Matrix,
+} from '../geometry/matrix';
+import {
+  computeBounds,
+  convertRectToQuad,
+  transposeSize,
+} from '../geometry/shapes';
+import { getNumbers } from './objects';
+
+// In PDF user space y points up, so a Rect's x and y are its bottom left.
+
+export function getRect(dict: PDFDict, key: string): Rect | null {
+  const numbers = getNumbers(dict, key);
+  if (numbers.length !== 4) {
+    return null;
+  }
+  const [x1, y1, x2, y2] = numbers;
+  return computeBounds([
+    { x: x1, y: y1 },
+    { x: x2, y: y2 },
+  ]);
+}
+
+/** Reads /Matrix, which defaults to the identity. */
+export function getMatrix(dict: PDFDict): Matrix {
+  const numbers = getNumbers(dict, 'Matrix');
+  const [a, b, c, d, e, f] = numbers;
+  return numbers.length === 6 ? [a, c, e, b, d, f, 0, 0, 1] : createScale(1, 1);
+}
+
+/** Six decimals are exact enough, and never print in exponent notation, which PDF lacks. */
+export function roundNumber(value: number): number {
+  return Number(value.toFixed(6));
+}
+
+export function convertToPdfRect({ x, y, w, h }: Rect): number[] {
+  return [x, y, x + w, y + h].map(roundNumber);
+}
+
+export function convertToPdfMatrix([a, c, e, b, d, f]: Matrix): number[] {
+  return [a, b, c, d, e, f].map(roundNumber);
+}
+
+/** Formats one content stream operation, such as `10 20 m`. */
+export function formatOperation(operands: number[], operator: string): string {
+  return [...operands.map(roundNumber), operator].join(' ');
+}
+
+export function formatTransform(matrix: Matrix): string {
+  return formatOperation(convertToPdfMatrix(matrix), 'cm');
+}
+
+export function formatRectPath({ x, y, w, h }: Rect): string {
+  return formatOperation([x, y, w, h], 're');
+}
+
+export function createRectMapping(source: Rect, target: Rect): Matrix {
+  return composeMatrices(
+    invertMatrix(createRectTransform(source)),
+    createRectTransform(target),
+  );
+}
+
+/** Returns the bounds of the transformed `rect`. */
+export function transformRect(matrix: Matrix, rect: Rect): Rect {
+  return computeBounds(transformQuad(matrix, convertRectToQuad(rect)));
+}
+
+/** Returns null when the rectangles share no area. */
+export function intersectRects(first: Rect, second: Rect): Rect | null {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const w = Math.min(first.x + first.w, second.x + second.w) - x;
+  const h = Math.min(first.y + first.h, second.y + second.h) - y;
+  return w > 0 && h > 0 ? { x, y, w, h } : null;
+}
+
+export function insetRect(
+  { x, y, w, h }: Rect,
+  insetX: number,
+  insetY = insetX,
+): Rect {
+  return { x: x + insetX, y: y + insetY, w: w - 2 * insetX, h: h - 2 * insetY };
+}
+
+/** `degrees` is a multiple of 90. */
+export function rotateSize(size: Size, degrees: number): Size {
+  return degrees % 180 === 0 ? size : transposeSize(size);
+}

@@ -1,0 +1,96 @@
+import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
+import isEqual from 'fast-deep-equal';
+import type { PageSize } from '@/types/export';
+import type { Page, SourcePage } from '@/types/page';
+import type { PdfState, Project } from '@/types/project';
+import type { EngineContext } from '../context';
+import { FULL_RECT, listSourcePages } from '../project/pages';
+import { listPdfSources } from '../project/pdfSources';
+import { computePageLayout } from '../render/pageLayout';
+import { yieldToEventLoop } from '../scheduling';
+import { createCopyContext } from './copy/copyContext';
+import { copyPage } from './copy/copyPage';
+import { loadParsedPdf } from './parse/loadParsedPdf';
+
+export interface CopyOptions {
+  pageSize: PageSize;
+  flattenForm: boolean;
+  signal?: AbortSignal;
+}
+
+/** Most pages take less time to copy than a timer takes to fire. */
+const YIELD_INTERVAL_MS = 50;
+
+function hasPixelEdits(page: SourcePage): boolean {
+  return (
+    page.corners !== null ||
+    page.straighten !== 0 ||
+    page.filter !== 'original' ||
+    page.annotations.length > 0 ||
+    !isEqual(page.crop, FULL_RECT)
+  );
+}
+
+/**
+ * True when `page` can be exported with its text intact. One redaction rules
+ * out its whole source, because pages can share the redacted content.
+ */
+export function isCopyablePage(
+  project: Pick<Project, 'pages' | 'pdfSources'>,
+  page: Page,
+): boolean {
+  return (
+    page.sourceType === 'pdf' &&
+    !hasPixelEdits(page) &&
+    project.pdfSources.some(
+      source => source.path === page.sourcePath && source.isParseable,
+    ) &&
+    !listSourcePages(project.pages).some(
+      ({ sourcePath, redactions }) =>
+        sourcePath === page.sourcePath && redactions.length > 0,
+    )
+  );
+}
+
+/**
+ * Registers a finished copy of each of `pages` in `output` and returns the
+ * copies by page id. The caller adds every one of them to the page tree.
+ */
+export async function copyPdfPages(
+  context: EngineContext,
+  pdfState: PdfState,
+  output: PDFDocument,
+  pages: SourcePage[],
+  { pageSize, flattenForm, signal }: CopyOptions,
+): Promise<Map<string, PDFPage>> {
+  const copies = new Map<string, PDFPage>();
+  let nextYieldTime = 0;
+  for (const source of listPdfSources(pdfState, pages)) {
+    const pdf = await loadParsedPdf(context, source);
+    const copyContext = createCopyContext(
+      context,
+      pdf,
+      output,
+      pdfState.formValues.filter(value => value.sourcePath === source.path),
+    );
+    for (const page of pages.filter(
+      ({ sourcePath }) => sourcePath === source.path,
+    )) {
+      if (Date.now() >= nextYieldTime) {
+        await yieldToEventLoop(signal);
+        nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
+      }
+      const copy = await copyPage(
+        copyContext,
+        pdf.pages[page.sourcePageIndex ?? 0],
+        {
+          sizePt: computePageLayout(page, pageSize).sizePt,
+          rotation: page.rotation,
+          flattenForm,
+        },
+      );
+      copies.set(page.id, copy);
+    }
+  }
+  return copies;
+}

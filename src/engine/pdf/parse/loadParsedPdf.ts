@@ -1,0 +1,87 @@
+import { PDFDocument, type PDFDict } from '@cantoo/pdf-lib';
+import { resolveDataPath } from '@/storage/paths';
+import type { PdfSource } from '@/types/project';
+import { AppError } from '@/utils/errors';
+import type { EngineContext } from '../../context';
+import type { Widget } from '../form/formField';
+import { parseWidgets } from '../form/parseWidgets';
+import { getDict } from '../objects';
+import { parsePage, type ParsedPage } from './parsePage';
+import { repairDecryptedStrings } from './repairDecryptedStrings';
+
+export const MAX_PARSE_BYTES = 25_000_000;
+export const OBJECTS_PER_TICK = 1500;
+
+/** Shared between callers, so nothing may modify it. */
+export interface ParsedPdf {
+  catalog: PDFDict;
+  acroForm: PDFDict | undefined;
+  pages: ParsedPage[];
+  /** The visible widgets of form fields, by annotation dictionary. */
+  widgets: Map<PDFDict, Widget>;
+}
+
+export type StoredPdf = Pick<PdfSource, 'path' | 'bytes' | 'requiresPassword'>;
+
+interface CacheEntry {
+  source: StoredPdf;
+  pdf: ParsedPdf;
+}
+
+/** Oldest first. Sources never change, so an entry cannot become stale. */
+const cacheByContext = new WeakMap<EngineContext, CacheEntry[]>();
+
+async function parsePdf(
+  bytes: Uint8Array,
+  password: string,
+): Promise<ParsedPdf> {
+  const document = await PDFDocument.load(bytes, {
+    password,
+    updateMetadata: false,
+    parseSpeed: OBJECTS_PER_TICK,
+  });
+  const { catalog, context } = document;
+  if (context.isDecrypted) {
+    await repairDecryptedStrings(context);
+  }
+  const pages = document.getPages().map(page => parsePage(catalog, page.node));
+  return {
+    catalog,
+    acroForm: getDict(catalog, 'AcroForm'),
+    pages,
+    widgets: parseWidgets(pages),
+  };
+}
+
+function sumSourceBytes(entries: CacheEntry[]): number {
+  return entries.reduce((total, entry) => total + entry.source.bytes, 0);
+}
+
+/** Parses `source`, or reuses a recent parse. The cache holds files of `MAX_PARSE_BYTES` in total. */
+export async function loadParsedPdf(
+  context: EngineContext,
+  source: StoredPdf,
+): Promise<ParsedPdf> {
+  const { fileSystem, passwords } = context;
+  if (source.requiresPassword && !passwords.has(source.path)) {
+    throw new AppError(
+      'password-required',
+      `context.passwords has no entry for ${source.path}`,
+    );
+  }
+  const cache = cacheByContext.get(context) ?? [];
+  cacheByContext.set(context, cache);
+  const cachedEntry = cache.find(entry => entry.source.path === source.path);
+  if (cachedEntry) {
+    return cachedEntry.pdf;
+  }
+  const pdf = await parsePdf(
+    await fileSystem.readFile(resolveDataPath(fileSystem, source.path)),
+    passwords.get(source.path) ?? '',
+  );
+  cache.push({ source, pdf });
+  while (sumSourceBytes(cache) > MAX_PARSE_BYTES) {
+    cache.shift();
+  }
+  return pdf;
+}

@@ -1,0 +1,72 @@
+import { PDFDict } from '@cantoo/pdf-lib';
+import type { Rect, Size } from '@/types/geometry';
+import { convertSizeToRect } from '../../geometry/shapes';
+import { PAPER_SIZES_PT } from '../../render/pageLayout';
+import { getRect, intersectRects, rotateSize } from '../coordinates';
+import { getItems, getName, getNumber, inheritEntries } from '../objects';
+import { isOptionalContentVisible } from './optionalContent';
+
+export interface ParsedAnnotation {
+  dict: PDFDict;
+  subtype: string;
+  rect: Rect;
+}
+
+export interface ParsedPage {
+  /** Includes the entries that the page inherits. */
+  dict: PDFDict;
+  /** The visible part of the page, in user space. */
+  cropBox: Rect;
+  /** Clockwise degrees: 0, 90, 180 or 270. */
+  rotation: number;
+  /** Displayed size in points. */
+  size: Size;
+  /** Only those that a PDF reader shows. */
+  annotations: ParsedAnnotation[];
+}
+
+const INHERITED_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
+const DEFAULT_MEDIA_BOX = convertSizeToRect(PAPER_SIZES_PT.Letter);
+const HIDDEN_FLAG = 1 << 1;
+const NO_VIEW_FLAG = 1 << 5;
+
+function listVisibleAnnotations(
+  catalog: PDFDict,
+  page: PDFDict,
+  cropBox: Rect,
+): ParsedAnnotation[] {
+  return getItems(page, 'Annots')
+    .filter(dict => dict instanceof PDFDict)
+    .flatMap(dict => {
+      const subtype = getName(dict, 'Subtype') ?? '';
+      const rect = getRect(dict, 'Rect');
+      const flags = getNumber(dict, 'F') ?? 0;
+      const isVisible =
+        rect !== null &&
+        intersectRects(rect, cropBox) !== null &&
+        subtype !== 'Popup' &&
+        (flags & (HIDDEN_FLAG | NO_VIEW_FLAG)) === 0 &&
+        isOptionalContentVisible(catalog, dict);
+      return isVisible ? { dict, subtype, rect } : [];
+    });
+}
+
+export function parsePage(catalog: PDFDict, pageNode: PDFDict): ParsedPage {
+  const dict = inheritEntries(pageNode, INHERITED_KEYS);
+  const mediaBox = getRect(dict, 'MediaBox') ?? DEFAULT_MEDIA_BOX;
+  const cropBox =
+    intersectRects(getRect(dict, 'CropBox') ?? mediaBox, mediaBox) ?? mediaBox;
+  const quarterTurns = Math.trunc((getNumber(dict, 'Rotate') ?? 0) / 90);
+  const rotation = (((quarterTurns % 4) + 4) % 4) * 90;
+  const pointsPerUnit = getNumber(dict, 'UserUnit') ?? 1;
+  return {
+    dict,
+    cropBox,
+    rotation,
+    size: rotateSize(
+      { width: cropBox.w * pointsPerUnit, height: cropBox.h * pointsPerUnit },
+      rotation,
+    ),
+    annotations: listVisibleAnnotations(catalog, dict, cropBox),
+  };
+}
