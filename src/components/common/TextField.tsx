@@ -9,12 +9,15 @@ interface Props extends Omit<TextInputProps, 'style'> {
   /** Shown under the field unless there is an error. */
   hint?: string;
   error?: string;
+  /** Shown beside the input, at its end. */
+  accessory?: ReactNode;
 }
 
 export function TextField({
   label,
   hint,
   error,
+  accessory,
   ...inputProps
 }: Props): ReactNode {
   const colors = useColors();
@@ -26,21 +29,24 @@ export function TextField({
       <AppText variant="captionStrong" color="textSecondary">
         {label}
       </AppText>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.textSecondary}
-        {...inputProps}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          {
-            textAlign,
-            color: colors.text,
-            backgroundColor: colors.surface,
-            borderColor: hasError ? colors.danger : colors.inputBorder,
-          },
-        ]}
-      />
+      <View style={styles.row}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          {...inputProps}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            {
+              textAlign,
+              color: colors.text,
+              backgroundColor: colors.surface,
+              borderColor: hasError ? colors.danger : colors.inputBorder,
+            },
+          ]}
+        />
+        {accessory}
+      </View>
       {hasError && (
         <AppText
           role="alert"
@@ -62,7 +68,10 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: controlHeight.button,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
