@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,9 +6,8 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useServices } from '@/contexts/AppContext';
 import { resolveDataPath } from '@/storage/paths';
-import { spacing } from '@/theme';
+import { pageColors, radius, spacing } from '@/theme';
 import type { Signature } from '@/types/signature';
-import { SignatureImage } from './SignatureImage';
 
 const DATE_FORMAT = { day: 'numeric', month: 'short', year: 'numeric' };
 
@@ -18,13 +18,20 @@ export function SignatureCard({
 }: PropsWithChildren<{ signature: Signature }>): ReactNode {
   const { t } = useTranslation();
   const { fileSystem } = useServices();
+  const uri = fileSystem.getFileUri(
+    resolveDataPath(fileSystem, signature.pngPath),
+  );
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.content}>
-        <SignatureImage
-          path={resolveDataPath(fileSystem, signature.pngPath)}
-          style={styles.image}
-        />
+        <View aria-hidden style={styles.paper}>
+          <Image
+            source={{ uri }}
+            cachePolicy="memory"
+            contentFit="contain"
+            style={styles.image}
+          />
+        </View>
         <AppText variant="caption" color="textSecondary" align="center">
           {t(`signatures.caption.${signature.source}`, {
             date: new Date(signature.createdAt),
@@ -45,5 +52,10 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   content: { flex: 1, gap: spacing.sm },
-  image: { height: 80 },
+  paper: {
+    padding: spacing.sm,
+    borderRadius: radius.small,
+    backgroundColor: pageColors.paper,
+  },
+  image: { height: 64 },
 });
