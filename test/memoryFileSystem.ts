@@ -21,6 +21,10 @@ export class MemoryFileSystem implements FileSystem {
     return this.getContent(path).slice(0, byteCount);
   }
 
+  async readFileTail(path: string, byteCount: number): Promise<Uint8Array> {
+    return this.getContent(path).slice(-byteCount);
+  }
+
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {
     const freeBytes = await this.getFreeBytes();
     this.files.set(path, new Uint8Array(bytes.subarray(0, freeBytes)));

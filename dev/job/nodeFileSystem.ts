@@ -1,6 +1,7 @@
-import { existsSync } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { pathToFileURL } from 'node:url';
 import type { FileSystem } from '@/services/fileSystem';
 
@@ -18,16 +19,11 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     dataDirectory: join(rootDirectory, 'data'),
     cacheDirectory,
     readFile: path => fs.readFile(path),
-    async readFileHeader(path, byteCount) {
-      const file = await fs.open(path);
-      try {
-        const { buffer, bytesRead } = await file.read({
-          buffer: Buffer.alloc(byteCount),
-        });
-        return buffer.subarray(0, bytesRead);
-      } finally {
-        await file.close();
-      }
+    readFileHeader: (path, byteCount) =>
+      buffer(createReadStream(path, { end: byteCount - 1 })),
+    async readFileTail(path, byteCount) {
+      const start = Math.max(0, (await fs.stat(path)).size - byteCount);
+      return buffer(createReadStream(path, { start }));
     },
     async writeFile(path, bytes) {
       await createParentDirectory(path);

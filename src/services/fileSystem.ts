@@ -10,6 +10,8 @@ export interface FileSystem {
   readFile(path: string): Promise<Uint8Array>;
   /** Reads at most the first `byteCount` bytes. */
   readFileHeader(path: string, byteCount: number): Promise<Uint8Array>;
+  /** Reads at most the last `byteCount` bytes. */
+  readFileTail(path: string, byteCount: number): Promise<Uint8Array>;
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
   moveFile(sourcePath: string, targetPath: string): Promise<void>;

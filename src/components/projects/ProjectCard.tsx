@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { PageThumbnail } from '@/components/common/PageThumbnail';
@@ -24,7 +25,7 @@ export function ProjectCard({
   onShowOptions,
 }: Props): ReactNode {
   const { t, i18n } = useTranslation();
-  const { name, pages, updatedAt } = project;
+  const { name, pages, updatedAt, lastExport } = project;
   const date = intlFormat(
     updatedAt,
     { year: 'numeric', month: 'short', day: 'numeric' },
@@ -47,7 +48,11 @@ export function ProjectCard({
           <AppText variant="caption" color="textSecondary">
             {t('common.pageCount', { count: pages.length })} · {date}
           </AppText>
-          <LastExportBadge project={project} />
+          {lastExport ? (
+            <LastExportBadge project={project} result={lastExport} />
+          ) : (
+            <Badge label={t('projects.notExported')} />
+          )}
         </View>
       </Touchable>
       <IconButton

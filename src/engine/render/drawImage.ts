@@ -23,13 +23,11 @@ export function drawImageInRect(
   if (colorMatrix) {
     paint.setColorFilter(skia.ColorFilter.MakeMatrix(colorMatrix));
   }
-  canvas.drawImageRectOptions(
-    image,
-    skia.XYWHRect(0, 0, image.width(), image.height()),
-    skia.XYWHRect(target.x, target.y, target.w, target.h),
-    LINEAR_FILTER,
-    NEAREST_MIPMAP,
-    paint,
-  );
+  canvas.save();
+  canvas.translate(target.x, target.y);
+  canvas.scale(target.w / image.width(), target.h / image.height());
+  // `drawImageRectOptions` would be shorter, but it ignores the mipmap mode.
+  canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP, paint);
+  canvas.restore();
   paint.dispose();
 }
