@@ -58,7 +58,8 @@ function CropEdgeElement({
       rect={
         isVertical ? { x: start, y, w: size, h } : { x, y: start, w, h: size }
       }
-      role="slider"
+      // iOS gives role="slider" no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={t(`pageTool.crop.edges.${edge}`)}
       aria-valuemin={0}
       aria-valuemax={100}
@@ -101,6 +102,7 @@ function OverlayElement({
       role="button"
       aria-label={getLabel()}
       aria-selected={id === editor.selectedOverlayId}
+      onAccessibilityTap={() => editor.selectOverlay(id)}
       aria-valuetext={t('pageTool.position', {
         left: Math.round(100 * left),
         right: Math.round(100 * right),
@@ -108,7 +110,11 @@ function OverlayElement({
         bottom: Math.round(100 * bottom),
       })}
       actions={[
-        { name: 'activate', performAction: () => editor.selectOverlay(id) },
+        {
+          name: 'activate',
+          label: t('pageTool.select'),
+          performAction: () => editor.selectOverlay(id),
+        },
         ...listOverlaySteps(scene, overlay.quad).map(({ name, quad }) => ({
           name,
           label: t(`pageTool.steps.${name}`),

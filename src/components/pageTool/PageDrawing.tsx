@@ -1,9 +1,6 @@
 import {
-  FilterMode,
   Fill,
   Group,
-  Image,
-  MipmapMode,
   Picture,
   type SkPicture,
 } from '@shopify/react-native-skia';
@@ -21,8 +18,6 @@ import {
 import { useLiveQuad, type DraftState } from '@/hooks/usePageGestures';
 import { pageColors } from '@/theme';
 import type { Quad } from '@/types/geometry';
-
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface OverlayProps {
   id: string;
@@ -63,7 +58,7 @@ interface Props {
 /** The page and its overlays, stacked as in the export. */
 export function PageDrawing({
   scene,
-  preview: { image, imageToSource },
+  preview,
   annotationPictures,
   redactionPicture,
   draftState,
@@ -88,15 +83,13 @@ export function PageDrawing({
       <Fill color={pageColors.paper} />
       <Group matrix={liveRotation}>
         <Group matrix={createRotation(-savedDegrees)}>
-          <Group matrix={composeMatrices(imageToSource, scene.sourceToScene)}>
-            <Image
-              image={image}
-              x={0}
-              y={0}
-              width={image.width()}
-              height={image.height()}
-              sampling={SAMPLING}
-            />
+          <Group
+            matrix={composeMatrices(
+              preview.pictureToSource,
+              scene.sourceToScene,
+            )}
+          >
+            <Picture picture={preview.picture} />
           </Group>
           {overlays.map(overlay => (
             <OverlayPicture

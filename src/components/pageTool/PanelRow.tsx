@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
-/** A row of a tool's controls. Rows have one height, so the page stays still when the tool changes. */
+/** A row of a tool's controls. Its minimum height keeps the page still when the controls change. */
 export function PanelRow({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }

@@ -55,7 +55,7 @@ export function StraightenSlider({
       {/* TalkBack moves the native slider without completing a slide, which would save nothing. */}
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

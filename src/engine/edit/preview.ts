@@ -1,7 +1,15 @@
-import type { SkImage, SkPicture } from '@shopify/react-native-skia';
+import type {
+  BlendMode,
+  FilterMode,
+  MipmapMode,
+  SkCanvas,
+  SkPicture,
+} from '@shopify/react-native-skia';
+import pLimit from 'p-limit';
 import type { SkiaApi } from '@/services';
 import { resolveDataPath } from '@/storage/paths';
-import type { Annotation, SourcePage } from '@/types/page';
+import type { Rect } from '@/types/geometry';
+import type { Annotation, PageFilter, SourcePage } from '@/types/page';
 import type { PdfState } from '@/types/project';
 import type { EngineContext } from '../context';
 import {
@@ -10,7 +18,11 @@ import {
   invertMatrix,
   type Matrix,
 } from '../geometry/matrix';
-import { convertRectToQuad, scaleToDimension } from '../geometry/shapes';
+import {
+  convertRectToQuad,
+  convertSizeToRect,
+  scaleToDimension,
+} from '../geometry/shapes';
 import { FULL_RECT } from '../project/pages';
 import { drawOverlays } from '../render/drawOverlays';
 import { loadImage } from '../render/images';
@@ -21,7 +33,13 @@ import {
   type PageResources,
 } from '../render/pageResources';
 import { loadAndRenderPage } from '../render/renderPage';
+import { yieldToEventLoop } from '../scheduling';
 import type { Tool } from './scene';
+
+// Skia's enum values. Importing the enums would load React Native.
+const LINEAR_FILTER: FilterMode = 1;
+const LINEAR_MIPMAP: MipmapMode = 2;
+const SOURCE_IN: BlendMode = 5;
 
 /** The longer side of A4 at 200 dpi, the sharpest export. */
 const MAX_PREVIEW_DIMENSION = 2339;
@@ -29,11 +47,16 @@ const MAX_PREVIEW_DIMENSION = 2339;
 const MAX_PREVIEW_SCALE = 4;
 
 const UNIT_QUAD = convertRectToQuad(FULL_RECT);
+/** Glyphs can extend past the unit square. */
+const OVERLAY_BOUNDS: Rect = { x: -1, y: -1, w: 3, h: 3 };
+
+// One at a time, so that stepping quickly through pages holds one decoded source.
+const enqueueRender = pLimit(1);
 
 export interface PagePreview {
-  image: SkImage;
-  /** Maps its pixels to fractions of the source, so it can be shown under a later geometry. */
-  imageToSource: Matrix;
+  picture: SkPicture;
+  /** Maps `picture` to fractions of the source, so it can be shown under a later geometry. */
+  pictureToSource: Matrix;
 }
 
 /** Returns `page` without the edits that `tool` shows live, over or around the rendered image. */
@@ -44,49 +67,58 @@ export function createPreviewPage(page: SourcePage, tool: Tool): SourcePage {
     : withoutOverlays;
 }
 
+function recordPicture(
+  skia: SkiaApi,
+  { x, y, w, h }: Rect,
+  drawContent: (canvas: SkCanvas) => void,
+): SkPicture {
+  const recorder = skia.PictureRecorder();
+  drawContent(recorder.beginRecording(skia.XYWHRect(x, y, w, h)));
+  return recorder.finishRecordingAsPicture();
+}
+
 export async function renderPreview(
   context: EngineContext,
   pdfState: PdfState,
   page: SourcePage,
+  signal?: AbortSignal,
 ): Promise<PagePreview> {
+  const { skia } = context;
   const { contentSize, sourceToContent } = computePageGeometry(page);
-  const pixelSize = scaleToDimension(
+  const contentDimension = Math.max(contentSize.width, contentSize.height);
+  const size = scaleToDimension(
     contentSize,
-    Math.min(
-      MAX_PREVIEW_DIMENSION,
-      MAX_PREVIEW_SCALE * Math.max(contentSize.width, contentSize.height),
-    ),
+    Math.min(MAX_PREVIEW_DIMENSION, MAX_PREVIEW_SCALE * contentDimension),
   );
   const layout = computePageLayout(page, 'original');
+  const image = await enqueueRender(async () => {
+    await yieldToEventLoop(signal);
+    return loadAndRenderPage(context, pdfState, layout, size);
+  });
   return {
-    image: await loadAndRenderPage(context, pdfState, layout, pixelSize),
-    imageToSource: invertMatrix(
-      composeMatrices(
-        sourceToContent,
-        createScale(pixelSize.width, pixelSize.height),
+    // The Image component ignores mipmaps, which breaks up small print on a whole page.
+    picture: recordPicture(skia, convertSizeToRect(size), canvas =>
+      canvas.drawImageOptions(
+        image,
+        0,
+        0,
+        LINEAR_FILTER,
+        LINEAR_MIPMAP,
+        skia.Paint(),
       ),
+    ),
+    pictureToSource: invertMatrix(
+      composeMatrices(sourceToContent, createScale(size.width, size.height)),
     ),
   };
 }
 
-function recordOverlays(
-  skia: SkiaApi,
-  overlays: Pick<SourcePage, 'annotations' | 'redactions'>,
-  resources: PageResources,
-): SkPicture {
-  const recorder = skia.PictureRecorder();
-  // Glyphs can extend past the unit square.
-  const canvas = recorder.beginRecording(skia.XYWHRect(-1, -1, 3, 3));
-  drawOverlays(skia, canvas, overlays, resources);
-  return recorder.finishRecordingAsPicture();
-}
-
 /** Records the export's drawing of a redaction over the unit square. */
 export function recordRedaction(skia: SkiaApi): SkPicture {
-  return recordOverlays(
-    skia,
-    { annotations: [], redactions: [{ id: 'unit', quad: UNIT_QUAD }] },
-    { images: new Map(), fontSet: null },
+  const redactions = [{ id: 'unit', quad: UNIT_QUAD }];
+  const resources = { images: new Map(), fontSet: null };
+  return recordPicture(skia, OVERLAY_BOUNDS, canvas =>
+    drawOverlays(skia, canvas, { annotations: [], redactions }, resources),
   );
 }
 
@@ -94,7 +126,9 @@ export function recordRedaction(skia: SkiaApi): SkPicture {
 export async function recordAnnotation(
   context: EngineContext,
   annotation: Annotation,
+  filter: PageFilter,
 ): Promise<SkPicture> {
+  const { skia } = context;
   const resources: PageResources = {
     images: new Map(),
     fontSet: 'text' in annotation ? await context.loadFontSet() : null,
@@ -103,11 +137,18 @@ export async function recordAnnotation(
     const path = resolveDataPath(context.fileSystem, annotation.pngPath);
     resources.images.set(annotation.pngPath, await loadImage(context, path));
   }
-  const picture = recordOverlays(
-    context.skia,
-    { annotations: [{ ...annotation, quad: UNIT_QUAD }], redactions: [] },
-    resources,
-  );
+  const annotations = [{ ...annotation, quad: UNIT_QUAD }];
+  const picture = recordPicture(skia, OVERLAY_BOUNDS, canvas => {
+    // Clean B/W thresholds the signed page, so coloured ink is exported black.
+    if (annotation.kind === 'signature' && filter === 'bw') {
+      const paint = skia.Paint();
+      paint.setColorFilter(
+        skia.ColorFilter.MakeBlend(skia.Color('black'), SOURCE_IN),
+      );
+      canvas.saveLayer(paint);
+    }
+    drawOverlays(skia, canvas, { annotations, redactions: [] }, resources);
+  });
   // The picture holds its own reference to the signature's pixels.
   disposePageResources(resources);
   return picture;
