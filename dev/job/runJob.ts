@@ -13,10 +13,12 @@ import {
 } from './exportDocumentJob';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { createNodeServices } from './nodeServices';
+import { resizePhotoJobSchema, runResizePhotoJob } from './resizePhotoJob';
 
 const jobSchema = z.discriminatedUnion('task', [
   exportDocumentJobSchema,
   detectCornersJobSchema,
+  resizePhotoJobSchema,
 ]);
 
 function runTask(
@@ -28,6 +30,8 @@ function runTask(
       return runExportDocumentJob(context, job);
     case 'detectCorners':
       return runDetectCornersJob(context, job);
+    case 'resizePhoto':
+      return runResizePhotoJob(context, job);
   }
 }
 

@@ -90,6 +90,7 @@ const exportResultSchema = z.object({
   dpi: z.number().nullable(),
   pageCount: z.int(),
   pageBytes: z.array(z.number()),
+  copiedPageIds: z.array(z.string()),
   rasterizedPdfPageCount: z.int(),
   options: exportOptionsSchema,
   projectRevision: z.int(),

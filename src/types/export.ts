@@ -30,6 +30,8 @@ export interface ExportResult {
   pageCount: number;
   /** Approximate bytes of each page, in page order. */
   pageBytes: number[];
+  /** Pages of imported PDFs that were copied with their text. */
+  copiedPageIds: string[];
   /** Pages of imported PDFs that were exported as images. */
   rasterizedPdfPageCount: number;
   options: ExportOptions;

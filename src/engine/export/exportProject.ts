@@ -26,6 +26,9 @@ function createExportResult(
     dpi: findMinimum(pages.map(({ dpi }) => dpi)),
     pageCount: pages.length,
     pageBytes: pages.map(({ byteCount }) => byteCount),
+    copiedPageIds: pages
+      .filter(({ dpi }) => dpi === null)
+      .map(({ page }) => page.id),
     rasterizedPdfPageCount: pages.filter(
       ({ page, dpi }) => page.sourceType === 'pdf' && dpi !== null,
     ).length,
