@@ -39,7 +39,7 @@ export async function createNodeServices(
     skia,
     fileSystem,
     imageConverter: createSharpImageConverter(fileSystem),
-    pdfRasterizer: createPdfiumRasterizer(loadPdfium, skia, fileSystem),
+    pdfRasterizer: createPdfiumRasterizer(loadPdfium, fileSystem),
     fontLoader: nodeFontLoader,
   };
 }

@@ -29,7 +29,7 @@ export async function createBrowserServices(): Promise<Services> {
     skia: Skia,
     fileSystem,
     imageConverter: createBrowserImageConverter(fileSystem),
-    pdfRasterizer: createPdfiumRasterizer(loadPdfium, Skia, fileSystem),
+    pdfRasterizer: createPdfiumRasterizer(loadPdfium, fileSystem),
     fontLoader: browserFontLoader,
   };
   return {

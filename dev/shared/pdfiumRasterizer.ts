@@ -1,14 +1,19 @@
-import type { PDFiumDocument, PDFiumLibrary } from '@hyzyla/pdfium';
+import type { PDFiumDocument, PDFiumLibrary, PDFiumPage } from '@hyzyla/pdfium';
 import pLimit from 'p-limit';
-import {
-  consumeImage,
-  createImageFromRgba,
-  encodeJpeg,
-} from '@/engine/render/images';
-import type { SkiaApi } from '@/services';
 import type { FileSystem } from '@/services/fileSystem';
-import type { PdfRasterizer } from '@/services/pdfRasterizer';
+import type {
+  PdfInfo,
+  PdfPageRequest,
+  PdfRasterizer,
+} from '@/services/pdfRasterizer';
+import type { Size } from '@/types/geometry';
 import { AppError } from '@/utils/errors';
+import { encodeBmp } from './encodeBmp';
+
+// Opening a document copies the whole file into WebAssembly memory, so the last
+// one stays open. All rasterisers of a process share it, and none needs closing.
+let lastOpened: { key: string; document: PDFiumDocument } | undefined;
+const runExclusively = pLimit(1);
 
 function convertOpenError(error: unknown, password: string | null): AppError {
   const message = String(error);
@@ -21,55 +26,83 @@ function convertOpenError(error: unknown, password: string | null): AppError {
   );
 }
 
+/** PDFium reports a size of zero for a page that it cannot load. */
+function getPageSize(page: PDFiumPage): Size | null {
+  const { originalWidth: width, originalHeight: height } =
+    page.getOriginalSize();
+  return width > 0 && height > 0 ? { width, height } : null;
+}
+
+async function readPdfInfo(document: PDFiumDocument): Promise<PdfInfo> {
+  const pageSizes: PdfInfo['pageSizes'] = [];
+  for (const page of document.pages()) {
+    pageSizes.push(getPageSize(page));
+    // The library releases a page only after rendering it.
+    await page.render({ scale: 0, render: 'bitmap' });
+  }
+  return { pageSizes };
+}
+
+async function renderBitmap(
+  document: PDFiumDocument,
+  { path, pageIndex, pixelSize }: PdfPageRequest,
+): Promise<Uint8Array> {
+  document.initializeFormFields();
+  const page = document.getPage(pageIndex);
+  if (!getPageSize(page)) {
+    throw new AppError(
+      'damaged-file',
+      `pageIndex ${pageIndex} of ${path} is unreadable`,
+    );
+  }
+  const { data } = await page.render({
+    ...pixelSize,
+    scale: 1,
+    render: 'bitmap',
+    renderFormFields: true,
+  });
+  return encodeBmp(data, pixelSize);
+}
+
 /** PDFium in WebAssembly, standing in for modules/pdf-rasterizer. */
 export function createPdfiumRasterizer(
   loadLibrary: () => Promise<PDFiumLibrary>,
-  skia: SkiaApi,
   fileSystem: FileSystem,
 ): PdfRasterizer {
-  const runExclusively = pLimit(1);
-
-  function readDocument<Result>(
+  async function openDocument(
     path: string,
     password: string | null,
-    callback: (document: PDFiumDocument) => Promise<Result>,
-  ): Promise<Result> {
-    return runExclusively(async () => {
+  ): Promise<PDFiumDocument> {
+    const key = JSON.stringify([
+      path,
+      password,
+      await fileSystem.getFileSize(path),
+    ]);
+    if (lastOpened?.key !== key) {
+      lastOpened?.document.destroy();
+      lastOpened = undefined;
       const library = await loadLibrary();
       const document = await library
         .loadDocument(await fileSystem.readFile(path), password ?? '')
         .catch(error => Promise.reject(convertOpenError(error, password)));
-      try {
-        return await callback(document);
-      } finally {
-        document.destroy();
-      }
-    });
+      lastOpened = { key, document };
+    }
+    return lastOpened.document;
   }
 
   return {
     getPdfInfo: (path, password) =>
-      readDocument(path, password, async document => ({
-        pageSizes: [...document.pages()].map(page => {
-          const { originalWidth, originalHeight } = page.getOriginalSize();
-          return { width: originalWidth, height: originalHeight };
-        }),
-      })),
+      runExclusively(async () =>
+        readPdfInfo(await openDocument(path, password)),
+      ),
 
-    renderPdfPage: ({ path, password, pageIndex, pixelSize, outputPath }) =>
-      readDocument(path, password, async document => {
-        document.initializeFormFields();
-        const bitmap = await document.getPage(pageIndex).render({
-          ...pixelSize,
-          scale: 1,
-          render: 'bitmap',
-          renderFormFields: true,
-        });
-        const bytes = consumeImage(
-          createImageFromRgba(skia, bitmap.data, pixelSize),
-          image => encodeJpeg(image, 100),
+    renderPdfPage: request =>
+      runExclusively(async () => {
+        const document = await openDocument(request.path, request.password);
+        await fileSystem.writeFile(
+          request.outputPath,
+          await renderBitmap(document, request),
         );
-        await fileSystem.writeFile(outputPath, bytes);
       }),
   };
 }

@@ -1,10 +1,15 @@
 import type { PickedFile } from '@/services/pickers';
+import { assertFreeSpace } from '@/storage/freeSpace';
 import { createSourcePath, resolveDataPath } from '@/storage/paths';
 import type { SourcePage } from '@/types/page';
 import type { PdfSource } from '@/types/project';
+import { AppError } from '@/utils/errors';
 import type { EngineContext } from '../context';
+import { inspectPdf } from '../pdf/inspectPdf';
 import { unlockPdf, type RequestPassword } from '../pdf/unlockPdf';
 import { createSourcePage } from '../project/pages';
+
+const MAX_PDF_BYTES = 300_000_000;
 
 export interface ImportedPdf {
   source: PdfSource;
@@ -12,16 +17,37 @@ export interface ImportedPdf {
   pages: SourcePage[];
 }
 
-export async function importPdf(
+function assertPdfSize(bytes: number): void {
+  if (bytes > MAX_PDF_BYTES) {
+    throw new AppError(
+      'file-too-large',
+      `PDF size ${bytes} exceeds MAX_PDF_BYTES ${MAX_PDF_BYTES}`,
+    );
+  }
+}
+
+async function readStoredPdf(
   context: EngineContext,
-  file: PickedFile,
+  sourcePath: string,
+  name: string,
   requestPassword: RequestPassword,
 ): Promise<ImportedPdf> {
   const { fileSystem, passwords } = context;
-  const sourcePath = createSourcePath('pdf');
-  const path = resolveDataPath(fileSystem, sourcePath);
-  await fileSystem.moveFile(await file.getLocalCopy(), path);
-  const { pageSizes } = await unlockPdf(context, sourcePath, requestPassword);
+  const bytes = await fileSystem.getFileSize(
+    resolveDataPath(fileSystem, sourcePath),
+  );
+  assertPdfSize(bytes);
+  const info = await unlockPdf(context, sourcePath, requestPassword);
+  const storedPdf = {
+    path: sourcePath,
+    bytes,
+    requiresPassword: passwords.has(sourcePath),
+  };
+  const { pageSizes, ...properties } = await inspectPdf(
+    context,
+    storedPdf,
+    info,
+  );
   const pages = pageSizes.flatMap((sourceSize, sourcePageIndex) =>
     sourceSize
       ? createSourcePage({
@@ -32,15 +58,37 @@ export async function importPdf(
         })
       : [],
   );
-  const source: PdfSource = {
-    path: sourcePath,
-    name: file.name,
-    bytes: await fileSystem.getFileSize(path),
-    pageCount: pageSizes.length,
-    requiresPassword: passwords.has(sourcePath),
-    isParseable: false,
-    isSigned: false,
-    formPageIndexes: [],
+  if (pages.length === 0) {
+    throw new AppError(
+      'damaged-file',
+      `None of the ${pageSizes.length} pages of ${sourcePath} is readable`,
+    );
+  }
+  return {
+    source: { ...storedPdf, ...properties, name, pageCount: pageSizes.length },
+    pages,
   };
-  return { source, pages };
+}
+
+/** Stores `file` unchanged as a source. A refused file leaves nothing behind. */
+export async function importPdf(
+  context: EngineContext,
+  file: PickedFile,
+  requestPassword: RequestPassword,
+): Promise<ImportedPdf> {
+  const { fileSystem, passwords } = context;
+  assertPdfSize(file.bytes ?? 0);
+  await assertFreeSpace(fileSystem, file.bytes ?? 0);
+  const sourcePath = createSourcePath('pdf');
+  const path = resolveDataPath(fileSystem, sourcePath);
+  const localPath = await file.getLocalCopy();
+  try {
+    await fileSystem.moveFile(localPath, path);
+    return await readStoredPdf(context, sourcePath, file.name, requestPassword);
+  } catch (error) {
+    passwords.delete(sourcePath);
+    await fileSystem.removePath(localPath);
+    await fileSystem.removePath(path);
+    throw error;
+  }
 }

@@ -7,19 +7,16 @@ import type { EngineContext } from '../context';
 import { FULL_RECT, listSourcePages } from '../project/pages';
 import { listPdfSources } from '../project/pdfSources';
 import { computePageLayout } from '../render/pageLayout';
-import { yieldToEventLoop } from '../scheduling';
 import { createCopyContext } from './copy/copyContext';
 import { copyPage } from './copy/copyPage';
 import { loadParsedPdf } from './parse/loadParsedPdf';
+import { createPeriodicYield } from './periodicYield';
 
 export interface CopyOptions {
   pageSize: PageSize;
   flattenForm: boolean;
   signal?: AbortSignal;
 }
-
-/** Most pages take less time to copy than a timer takes to fire. */
-const YIELD_INTERVAL_MS = 50;
 
 function hasPixelEdits(page: SourcePage): boolean {
   return (
@@ -64,7 +61,7 @@ export async function copyPdfPages(
   { pageSize, flattenForm, signal }: CopyOptions,
 ): Promise<Map<string, PDFPage>> {
   const copies = new Map<string, PDFPage>();
-  let nextYieldTime = 0;
+  const yieldPeriodically = createPeriodicYield(signal);
   for (const source of listPdfSources(pdfState, pages)) {
     const pdf = await loadParsedPdf(context, source);
     const copyContext = createCopyContext(
@@ -76,10 +73,7 @@ export async function copyPdfPages(
     for (const page of pages.filter(
       ({ sourcePath }) => sourcePath === source.path,
     )) {
-      if (Date.now() >= nextYieldTime) {
-        await yieldToEventLoop(signal);
-        nextYieldTime = Date.now() + YIELD_INTERVAL_MS;
-      }
+      await yieldPeriodically();
       const copy = await copyPage(
         copyContext,
         pdf.pages[page.sourcePageIndex ?? 0],

@@ -1,29 +1,88 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import computeHash from '@emotion/hash';
 import type { SkImage } from '@shopify/react-native-skia';
+import type { PdfPageRequest } from '@/services/pdfRasterizer';
 import { resolveCachePath, resolveDataPath } from '@/storage/paths';
 import type { Size } from '@/types/geometry';
 import type { SourcePage } from '@/types/page';
 import type { PdfState } from '@/types/project';
 import { createId } from '@/utils/createId';
 import type { EngineContext } from '../context';
+import { hasFormFields } from '../project/pdfSources';
 import { loadImage } from '../render/images';
+import { copyPdfPages } from './copyPdfPages';
+import { OBJECTS_PER_TICK } from './parse/loadParsedPdf';
 
-/** Returns the unedited PDF page at `pixelSize`. The caller disposes it. */
-export async function rasterizePdfPage(
+type PageLocation = Pick<PdfPageRequest, 'path' | 'password' | 'pageIndex'>;
+
+async function createFilledPdf(
   context: EngineContext,
-  _pdfState: PdfState,
+  pdfState: PdfState,
   page: SourcePage,
-  pixelSize: Size,
-): Promise<SkImage> {
-  const { fileSystem, pdfRasterizer, passwords } = context;
-  const outputPath = resolveCachePath(fileSystem, `raster/${createId()}`);
-  try {
-    await pdfRasterizer.renderPdfPage({
+): Promise<Uint8Array> {
+  const document = await PDFDocument.create();
+  const copies = await copyPdfPages(
+    context,
+    pdfState,
+    document,
+    [{ ...page, rotation: 0 }],
+    {
+      pageSize: 'original',
+      flattenForm: true,
+    },
+  );
+  copies.forEach(copy => document.addPage(copy));
+  return document.save({
+    useObjectStreams: false,
+    objectsPerTick: OBJECTS_PER_TICK,
+  });
+}
+
+/**
+ * A form page is drawn from a filled, flattened working copy. The copy is not
+ * encrypted, so it lives in the cache directory, which each launch empties.
+ */
+async function locatePage(
+  context: EngineContext,
+  pdfState: PdfState,
+  page: SourcePage,
+): Promise<PageLocation> {
+  const { fileSystem, passwords } = context;
+  if (!hasFormFields(pdfState, [page])) {
+    return {
       path: resolveDataPath(fileSystem, page.sourcePath),
       password: passwords.get(page.sourcePath) ?? null,
       pageIndex: page.sourcePageIndex ?? 0,
-      pixelSize,
-      outputPath,
-    });
+    };
+  }
+  const valuesHash = computeHash(JSON.stringify(pdfState.formValues));
+  const path = resolveCachePath(
+    fileSystem,
+    `forms/${page.id}-${valuesHash}.pdf`,
+  );
+  if (!(await fileSystem.hasFile(path))) {
+    const partialPath = `${path}.${createId()}`;
+    await fileSystem.writeFile(
+      partialPath,
+      await createFilledPdf(context, pdfState, page),
+    );
+    await fileSystem.moveFile(partialPath, path);
+  }
+  return { path, password: null, pageIndex: 0 };
+}
+
+/** Returns the PDF page with its form values and no other edit. The caller disposes it. */
+export async function rasterizePdfPage(
+  context: EngineContext,
+  pdfState: PdfState,
+  page: SourcePage,
+  pixelSize: Size,
+): Promise<SkImage> {
+  const { fileSystem, pdfRasterizer } = context;
+  const location = await locatePage(context, pdfState, page);
+  const outputPath = resolveCachePath(fileSystem, `raster/${createId()}`);
+  try {
+    await pdfRasterizer.renderPdfPage({ ...location, pixelSize, outputPath });
     return await loadImage(context, outputPath);
   } finally {
     await fileSystem.removePath(outputPath);

@@ -33,8 +33,10 @@ const FILL_OPERATORS: Partial<Record<number, string>> = {
 };
 
 /** Lists the cells of a comb field, which holds one character in each; none for other fields. */
-export function listCombCells({ field }: Widget, box: Rect): Rect[] {
-  const cellCount = hasFlag(field, 'comb') ? (field.maxLength ?? 0) : 0;
+export function listCombCells({ field, dict }: Widget, box: Rect): Rect[] {
+  const cellCount = hasFlag(field, 'comb')
+    ? (getNumber(dict, 'MaxLen') ?? 0)
+    : 0;
   const w = box.w / cellCount;
   return Array.from({ length: cellCount }, (_cell, index) => ({
     ...box,

@@ -11,7 +11,7 @@ import {
   readRgbaPixels,
 } from '../../render/images';
 import { layoutParagraph } from '../../render/paragraph';
-import { formatTransform, intersectRects } from '../coordinates';
+import { formatTransform, insetRect } from '../coordinates';
 import type { CopyContext } from '../copy/copyContext';
 import { addResource } from '../copy/outputEntries';
 import type { Drawing } from './drawing';
@@ -85,11 +85,12 @@ export async function drawShapedText(
   const fit = fitText(style, box, candidate => {
     const paragraph = layoutText(candidate);
     const width = paragraph.getLongestLine() / scale;
-    // The spacing above and below a single line may overflow; its glyphs do not.
-    const height = candidate.wrapWidth
-      ? paragraph.getHeight() / scale
-      : candidate.fontSize * LINE_HEIGHT;
+    const lineCount = paragraph.getLineMetrics().length;
+    const lineSpacing = paragraph.getHeight() / scale / lineCount;
     paragraph.dispose();
+    // The spacing above the first line and below the last may overflow.
+    const height =
+      (lineCount - 1) * lineSpacing + candidate.fontSize * LINE_HEIGHT;
     return { width, height };
   });
 
@@ -106,13 +107,15 @@ export async function drawShapedText(
   );
   paragraph.dispose();
 
-  const rect = alignText(style, box, {
+  const { height } = fit.size;
+  const textRect = alignText(style, box, {
     width: pixelSize.width / scale,
-    height: pixelSize.height / scale,
+    height,
   });
+  const rect = insetRect(textRect, 0, (height - pixelSize.height / scale) / 2);
   const name = addResource(drawing.resources, 'XObject', maskRef);
   drawing.operations.push(
     `q ${formatTransform(createRectTransform(rect))} ${name} Do Q`,
   );
-  drawInvisibleText(drawing, text, intersectRects(rect, box) ?? box);
+  drawInvisibleText(drawing, text, textRect);
 }

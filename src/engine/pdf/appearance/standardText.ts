@@ -100,7 +100,7 @@ export function drawStandardText(
   );
   const { fontSize } = fit;
   const lines = wrapLines(text, fit);
-  const { height } = measureLines(lines, fontSize);
+  const { height } = fit.size;
 
   ensureDict(resources, 'Font').set(
     PDFName.of(STANDARD_FONT_NAME),

@@ -57,14 +57,17 @@ export function fitText(
   style: TextStyle,
   box: Rect,
   measureText: (fit: TextFit) => Size,
-): TextFit {
+): TextFit & { size: Size } {
   let fontSize = style.fontSize || AUTOMATIC_FONT_SIZE;
   while (true) {
     const isWrapped = style.isMultiline || fontSize < MIN_SINGLE_LINE_FONT_SIZE;
     const fit = { fontSize, wrapWidth: isWrapped ? box.w : undefined };
-    const { width, height } = measureText(fit);
-    if ((width <= box.w && height <= box.h) || fontSize < MIN_FONT_SIZE) {
-      return fit;
+    const size = measureText(fit);
+    if (
+      (size.width <= box.w && size.height <= box.h) ||
+      fontSize < MIN_FONT_SIZE
+    ) {
+      return { ...fit, size };
     }
     fontSize *= SHRINK_FACTOR;
   }

@@ -33,8 +33,11 @@ export function getCurrentValue(
   return editedValues.get(field.name) ?? field.value;
 }
 
-export function isButtonOn(copyContext: CopyContext, widget: Widget): boolean {
-  const value = getCurrentValue(copyContext, widget.field);
+export function isButtonOn(
+  { editedValues }: CopyContext,
+  widget: Widget,
+): boolean {
+  const value = editedValues.get(widget.field.name) ?? widget.isOn;
   return value === true || value === widget.optionValue;
 }
 

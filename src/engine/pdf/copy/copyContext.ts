@@ -1,10 +1,10 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 import type { FormValue } from '@/types/project';
 import type { EngineContext } from '../../context';
-import { FieldTree } from '../form/fieldTree';
+import { FieldTree } from '../form/FieldTree';
 import type { FieldValue } from '../form/formField';
 import type { ParsedPdf } from '../parse/loadParsedPdf';
-import { ResourceCopier } from './resourceCopier';
+import { ResourceCopier } from './ResourceCopier';
 
 /** The state that the copied pages of one source share. */
 export interface CopyContext {

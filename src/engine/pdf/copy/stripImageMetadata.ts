@@ -1,14 +1,10 @@
 import {
   decodePDFRawStream,
   mergeUint8Arrays,
-  PDFDict,
   PDFName,
   PDFRawStream,
 } from '@cantoo/pdf-lib';
 import { decodeLatin1, getItems } from '../objects';
-
-const FILTER = PDFName.of('Filter');
-const DECODE_PARMS = PDFName.of('DecodeParms');
 
 const MARKER_PREFIX = 0xff;
 const FIRST_SEGMENT_MARKER = 0xc0;
@@ -76,36 +72,36 @@ function stripJpeg2000Metadata(bytes: Uint8Array): Uint8Array {
   return mergeUint8Arrays(parts);
 }
 
-/** Decodes every filter but the last, such as the ASCII85 around a JPEG. */
-function removeOuterFilters(stream: PDFRawStream): PDFRawStream {
-  const filters = getItems(stream.dict, 'Filter');
-  const outerFilters = filters.slice(0, -1);
-  if (outerFilters.length === 0) {
-    return stream;
-  }
-  const outerStream = stream.dict.context.stream(stream.contents, {
-    Filter: outerFilters,
-  });
-  const parameters = getItems(stream.dict, 'DecodeParms')[outerFilters.length];
-  const dict = stream.dict.clone();
-  dict.set(FILTER, filters[outerFilters.length]);
-  dict.delete(DECODE_PARMS);
-  if (parameters instanceof PDFDict) {
-    dict.set(DECODE_PARMS, parameters);
-  }
-  return PDFRawStream.of(dict, decodePDFRawStream(outerStream).decode());
-}
-
 /** Removes EXIF, XMP and comments from a JPEG or JPEG 2000 stream, without re-encoding it. */
 export function stripImageMetadata(stream: PDFRawStream): PDFRawStream {
-  const lastFilter = getItems(stream.dict, 'Filter').pop();
-  const isJpeg = lastFilter === PDFName.of('DCTDecode');
-  if (!isJpeg && lastFilter !== PDFName.of('JPXDecode')) {
+  const outerFilters = getItems(stream.dict, 'Filter');
+  const imageFilter = outerFilters.pop();
+  const isJpeg = imageFilter === PDFName.of('DCTDecode');
+  if (!isJpeg && imageFilter !== PDFName.of('JPXDecode')) {
     return stream;
   }
-  const { dict, contents } = removeOuterFilters(stream);
-  return PDFRawStream.of(
-    dict,
-    isJpeg ? stripJpegMetadata(contents) : stripJpeg2000Metadata(contents),
-  );
+  // Some writers wrap the image in ASCII85 or Flate.
+  const { context } = stream.dict;
+  const isWrapped = outerFilters.length > 0;
+  const image = isWrapped
+    ? decodePDFRawStream(
+        context.stream(stream.contents, { Filter: outerFilters }),
+      ).decode()
+    : stream.contents;
+  const stripped = isJpeg
+    ? stripJpegMetadata(image)
+    : stripJpeg2000Metadata(image);
+  if (stripped.length === image.length) {
+    return stream;
+  }
+  if (!isWrapped) {
+    return PDFRawStream.of(stream.dict, stripped);
+  }
+  const imageParameters = getItems(stream.dict, 'DecodeParms')[
+    outerFilters.length
+  ];
+  const dict = stream.dict.clone();
+  dict.set(PDFName.of('Filter'), context.obj(['FlateDecode', imageFilter]));
+  dict.set(PDFName.of('DecodeParms'), context.obj([null, imageParameters]));
+  return PDFRawStream.of(dict, context.flateStream(stripped).contents);
 }

@@ -26,7 +26,7 @@ import type { CopyContext } from '../copy/copyContext';
 import { ensureDict } from '../copy/outputEntries';
 import { parseKeyList } from '../copy/renderingKeys';
 import { getDict } from '../objects';
-import { appendChild } from './fieldTree';
+import { appendChild } from './FieldTree';
 import { isButtonField, listSelectedValues, type Widget } from './formField';
 
 // Scripts, default values and rich text values are not listed.

@@ -21,7 +21,9 @@ export interface FormField {
   /** The value in the source file. */
   value: FieldValue;
   options: FieldOption[];
-  maxLength: number | null;
+  /** Characters that a text field holds. */
+  maxLength: number;
+  isFillable: boolean;
   flags: number;
 }
 
@@ -34,6 +36,8 @@ export interface Widget {
   pageIndex: number;
   /** The appearance state of a checkbox or radio button that is on. */
   onState: string;
+  /** True when the source file shows that state. */
+  isOn: boolean;
   /** The `FieldOption.value` that turns a radio button on. */
   optionValue: string;
 }
@@ -55,10 +59,6 @@ export function hasFlag(
   flag: keyof typeof FIELD_FLAGS,
 ): boolean {
   return (flags & FIELD_FLAGS[flag]) !== 0;
-}
-
-export function isFillableField(field: FormField): boolean {
-  return field.kind !== 'signature' && !hasFlag(field, 'readOnly');
 }
 
 export function isButtonField({ kind }: FormField): boolean {
@@ -85,11 +85,10 @@ export function splitCharacters(text: string): string[] {
   return text.match(/\P{M}\p{M}*/gu) ?? [];
 }
 
-export function exceedsMaxLength(
-  { maxLength }: FormField,
-  value: FieldValue,
-): boolean {
+/** The value that the form came with is accepted at any length. */
+export function exceedsMaxLength(field: FormField, value: FieldValue): boolean {
   return (
-    maxLength !== null && splitCharacters(String(value)).length > maxLength
+    value !== field.value &&
+    splitCharacters(String(value)).length > field.maxLength
   );
 }

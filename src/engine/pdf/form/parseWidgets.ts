@@ -19,10 +19,24 @@ import {
   type Widget,
 } from './formField';
 
-type WidgetEntry = Omit<Widget, 'field'> & { annotationDict: PDFDict };
+type WidgetEntry = Omit<Widget, 'field' | 'optionValue'> & {
+  annotationDict: PDFDict;
+};
 type FieldContent = Pick<FormField, 'kind' | 'value'> & Partial<FormField>;
 
-const INHERITED_KEYS = ['FT', 'Ff', 'V', 'DA', 'Q', 'MaxLen', 'Opt', 'TU'];
+const INHERITED_KEYS = [
+  'FT',
+  'Ff',
+  'V',
+  'DA',
+  'Q',
+  'MaxLen',
+  'Opt',
+  'TU',
+  'AA',
+];
+/** About two pages of text. It applies to a field that has no /MaxLen. */
+const DEFAULT_MAX_LENGTH = 10_000;
 
 function getQualifiedName(annotationDict: PDFDict): string {
   return listAncestors(annotationDict)
@@ -49,27 +63,54 @@ function getOnState(dict: PDFDict): string {
 }
 
 /** When a button field has /Opt, its states are indexes into that array. */
-function getOptionValue(dict: PDFDict, onState: string): string {
-  const exportValues = getItems(dict, 'Opt').map(decodeText);
-  const exportValue = exportValues[Number(onState)];
-  if (exportValue === undefined) {
-    return decodeStateName(onState);
-  }
-  const isRepeated = exportValues.indexOf(exportValue) < Number(onState);
-  return isRepeated ? `${exportValue} (${Number(onState) + 1})` : exportValue;
+function getExportValue({ dict, onState }: WidgetEntry): string {
+  return (
+    decodeText(getItems(dict, 'Opt')[Number(onState)]) ??
+    decodeStateName(onState)
+  );
+}
+
+/**
+ * Buttons of one page that share an export value are separate options and get
+ * a number. On different pages they are copies of one option.
+ */
+function getOptionValue(entry: WidgetEntry, entries: WidgetEntry[]): string {
+  const exportValue = getExportValue(entry);
+  const index = entries
+    .filter(
+      other =>
+        other.pageIndex === entry.pageIndex &&
+        getExportValue(other) === exportValue,
+    )
+    .findIndex(other => other.onState === entry.onState);
+  return index === 0 ? exportValue : `${exportValue} (${index + 1})`;
 }
 
 function parseButtonField(entries: WidgetEntry[], flags: number): FieldContent {
-  const selected = entries.find(
-    ({ dict, onState }) =>
-      (getName(dict, 'AS') ?? getName(dict, 'V')) === onState,
-  );
-  const values = new Set(entries.map(entry => entry.optionValue));
+  const selected = entries.find(entry => entry.isOn);
+  const values = new Set(entries.map(entry => getOptionValue(entry, entries)));
   const options = [...values].map(value => ({ value, label: value }));
   // Checkboxes that share a name but not a state exclude one another.
   return hasFlag({ flags }, 'radio') || options.length > 1
-    ? { kind: 'radio', value: selected?.optionValue ?? '', options }
+    ? {
+        kind: 'radio',
+        value: selected ? getOptionValue(selected, entries) : '',
+        options,
+      }
     : { kind: 'checkbox', value: selected !== undefined, options };
+}
+
+function parseTextField(dict: PDFDict, flags: number): FieldContent {
+  const value = (getText(dict, 'V') ?? '').replace(/\r\n?/g, '\n');
+  // Scripts do not run, so the applicant enters what they would have, such as a total.
+  const isLeftToScripts =
+    value === '' || getDict(getDict(dict, 'AA'), 'C') !== undefined;
+  return {
+    kind: 'text',
+    value,
+    maxLength: getNumber(dict, 'MaxLen') || DEFAULT_MAX_LENGTH,
+    isFillable: isLeftToScripts || !hasFlag({ flags }, 'readOnly'),
+  };
 }
 
 function parseChoiceField(dict: PDFDict): FieldContent {
@@ -91,11 +132,7 @@ function parseFieldContent(
   const { dict } = entries[0];
   switch (getName(dict, 'FT')) {
     case 'Tx':
-      return {
-        kind: 'text',
-        value: (getText(dict, 'V') ?? '').replace(/\r\n?/g, '\n'),
-        maxLength: getNumber(dict, 'MaxLen') || null,
-      };
+      return parseTextField(dict, flags);
     case 'Ch':
       return parseChoiceField(dict);
     case 'Btn':
@@ -103,7 +140,9 @@ function parseFieldContent(
         ? null
         : parseButtonField(entries, flags);
     case 'Sig':
-      return getDict(dict, 'V') ? null : { kind: 'signature', value: '' };
+      return getDict(dict, 'V')
+        ? null
+        : { kind: 'signature', value: '', isFillable: false };
     default:
       return null;
   }
@@ -117,14 +156,14 @@ function groupWidgetsByName(pages: ParsedPage[]): Map<string, WidgetEntry[]> {
       if (name) {
         const dict = inheritEntries(annotationDict, INHERITED_KEYS);
         const onState = getOnState(dict);
-        const optionValue = getOptionValue(dict, onState);
+        const isOn = (getName(dict, 'AS') ?? getName(dict, 'V')) === onState;
         const entry = {
           annotationDict,
           dict,
           rect,
           pageIndex,
           onState,
-          optionValue,
+          isOn,
         };
         groups.set(name, [...(groups.get(name) ?? []), entry]);
       }
@@ -143,9 +182,17 @@ export function parseWidgets(pages: ParsedPage[]): Map<PDFDict, Widget> {
     const flags = getNumber(entries[0].dict, 'Ff') ?? 0;
     const content = parseFieldContent(entries, flags);
     if (content) {
-      const field = { name, flags, options: [], maxLength: null, ...content };
-      for (const { annotationDict, ...entry } of entries) {
-        widgets.set(annotationDict, { ...entry, field });
+      const field = {
+        name,
+        flags,
+        options: [],
+        isFillable: !hasFlag({ flags }, 'readOnly'),
+        maxLength: DEFAULT_MAX_LENGTH,
+        ...content,
+      };
+      for (const entry of entries) {
+        const optionValue = getOptionValue(entry, entries);
+        widgets.set(entry.annotationDict, { ...entry, field, optionValue });
       }
     }
   }

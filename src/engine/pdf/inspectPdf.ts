@@ -1,0 +1,169 @@
+import { PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import type { PdfInfo } from '@/services/pdfRasterizer';
+import { resolveDataPath } from '@/storage/paths';
+import type { Size } from '@/types/geometry';
+import type { PdfSource } from '@/types/project';
+import { AppError } from '@/utils/errors';
+import type { EngineContext } from '../context';
+import { MAX_PAGE_COUNT } from '../project/pages';
+import { createCopyContext } from './copy/copyContext';
+import { copyPage } from './copy/copyPage';
+import { decodeLatin1, getDict, getEntry, getName } from './objects';
+import {
+  loadParsedPdf,
+  MAX_PARSE_BYTES,
+  type ParsedPdf,
+  type StoredPdf,
+} from './parse/loadParsedPdf';
+import type { ParsedPage } from './parse/parsePage';
+import { isDynamicXfa } from './parse/xfa';
+import { createPeriodicYield } from './periodicYield';
+
+type PdfInspection = PdfInfo &
+  Pick<PdfSource, 'isParseable' | 'isSigned' | 'formPageIndexes'>;
+
+/** Decryption takes about 2 seconds per megabyte in Hermes. */
+const MAX_ENCRYPTED_PARSE_BYTES = 5_000_000;
+/** A file's trailer and its latest signature are near one of its ends. */
+const FILE_END_BYTES = 256_000;
+const ENCRYPT_ENTRY = /\/Encrypt\s*(?:\d+\s+\d+\s+R|<<)/;
+const SIGNATURE_ENTRY = /\/ByteRange\s*\[/;
+/** A rasteriser may round a page's size to whole points. */
+const ASPECT_RATIO_TOLERANCE = 0.03;
+
+async function readFileEnds(
+  { fileSystem }: EngineContext,
+  source: StoredPdf,
+): Promise<string> {
+  const path = resolveDataPath(fileSystem, source.path);
+  return (
+    decodeLatin1(await fileSystem.readFileHeader(path, FILE_END_BYTES)) +
+    decodeLatin1(await fileSystem.readFileTail(path, FILE_END_BYTES))
+  );
+}
+
+async function isWithinParseLimit(
+  context: EngineContext,
+  source: StoredPdf,
+): Promise<boolean> {
+  if (source.bytes <= MAX_ENCRYPTED_PARSE_BYTES) {
+    return true;
+  }
+  return (
+    source.bytes <= MAX_PARSE_BYTES &&
+    !source.requiresPassword &&
+    !ENCRYPT_ENTRY.test(await readFileEnds(context, source))
+  );
+}
+
+function hasSignedField({ catalog }: ParsedPdf): boolean {
+  return catalog.context
+    .enumerateIndirectObjects()
+    .some(
+      ([, object]) =>
+        object instanceof PDFDict &&
+        getName(object, 'FT') === 'Sig' &&
+        getDict(object, 'V'),
+    );
+}
+
+/** pdf-lib and the rasteriser repair a damaged file differently, and the applicant sees the latter. */
+function assertSamePages({ pages }: ParsedPdf, { pageSizes }: PdfInfo): void {
+  if (pages.length !== pageSizes.length) {
+    throw new Error(
+      `Parsed ${pages.length} pages, but pageSizes has ${pageSizes.length}`,
+    );
+  }
+  pageSizes.forEach((size, pageIndex) => {
+    const parsedSize = pages[pageIndex].size;
+    const ratio = size
+      ? (size.width * parsedSize.height) / (size.height * parsedSize.width)
+      : 1;
+    if (!(Math.abs(ratio - 1) <= ASPECT_RATIO_TOLERANCE)) {
+      throw new Error(
+        `The aspect ratios of pageIndex ${pageIndex} differ by a factor of ${ratio}`,
+      );
+    }
+  });
+}
+
+/** A rasteriser shows such a page as blank instead of failing. */
+function isContentMissing({ dict }: ParsedPage): boolean {
+  return dict.has(PDFName.Contents) && getEntry(dict, 'Contents') === undefined;
+}
+
+/** Copies the pages once, so that an export does not fail on content that cannot be scanned. */
+async function assertCopyable(
+  context: EngineContext,
+  pdf: ParsedPdf,
+  pages: ParsedPage[],
+): Promise<void> {
+  const copyContext = createCopyContext(
+    context,
+    pdf,
+    await PDFDocument.create(),
+    [],
+  );
+  const yieldPeriodically = createPeriodicYield();
+  for (const page of pages.slice(0, MAX_PAGE_COUNT)) {
+    await yieldPeriodically();
+    await copyPage(copyContext, page, {
+      sizePt: page.size,
+      rotation: 0,
+      flattenForm: false,
+    });
+  }
+}
+
+async function inspectParsedPdf(
+  context: EngineContext,
+  source: StoredPdf,
+  info: PdfInfo,
+): Promise<PdfInspection> {
+  const pdf = await loadParsedPdf(context, source);
+  if (isDynamicXfa(pdf)) {
+    throw new AppError('xfa-form', `${source.path} is a dynamic XFA form`);
+  }
+  assertSamePages(pdf, info);
+  const pageSizes = pdf.pages.map((page, pageIndex): Size | null =>
+    info.pageSizes[pageIndex] && !isContentMissing(page) ? page.size : null,
+  );
+  await assertCopyable(
+    context,
+    pdf,
+    pdf.pages.filter((_page, pageIndex) => pageSizes[pageIndex]),
+  );
+  const formPageIndexes = [...pdf.widgets.values()]
+    .filter(widget => widget.field.isFillable)
+    .map(widget => widget.pageIndex);
+  return {
+    pageSizes,
+    isParseable: true,
+    isSigned: hasSignedField(pdf),
+    formPageIndexes: [...new Set(formPageIndexes)],
+  };
+}
+
+/** Refines the rasteriser's `info` about a stored PDF. Rejects with `xfa-form`. */
+export async function inspectPdf(
+  context: EngineContext,
+  source: StoredPdf,
+  info: PdfInfo,
+): Promise<PdfInspection> {
+  if (await isWithinParseLimit(context, source)) {
+    try {
+      return await inspectParsedPdf(context, source, info);
+    } catch (error) {
+      // Any other error is a parse failure, and the rasteriser still reads the file.
+      if (error instanceof AppError) {
+        throw error;
+      }
+    }
+  }
+  return {
+    ...info,
+    isParseable: false,
+    isSigned: SIGNATURE_ENTRY.test(await readFileEnds(context, source)),
+    formPageIndexes: [],
+  };
+}
