@@ -42,6 +42,10 @@ export function getSizeStatus(
   return maxBytes === null ? 'no-limit' : 'fits';
 }
 
+export function isFailingStatus(status: SizeStatus): boolean {
+  return status === 'too-large' || status === 'too-small';
+}
+
 function divideBytes(
   bytes: number,
   unitBytes: number,

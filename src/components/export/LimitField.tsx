@@ -27,33 +27,31 @@ export function LimitField({
   const { t } = useTranslation();
   const limit = parseLimit(value, bytesPerMegabyte);
   return (
-    <>
-      <TextField
-        label={t('export.limit.label')}
-        placeholder={t('export.limit.none')}
-        hint={hint}
-        error={
-          limit.isValid
-            ? undefined
-            : t(`export.limit.errors.${limit.errorCode}`)
-        }
-        inputMode="decimal"
-        returnKeyType="done"
-        autoCorrect={false}
-        selectTextOnFocus
-        value={value.text}
-        onChangeText={text => onChange({ ...value, text })}
-      />
-      <ChipGroup
-        label={t('export.limit.unit')}
-        isLabelHidden
-        options={SIZE_UNITS.map(unit => ({
-          value: unit,
-          label: t(`export.limit.units.${unit}`),
-        }))}
-        value={findLimitUnit(value) ?? value.unit}
-        onChange={unit => onChange(replaceLimitUnit(value, unit))}
-      />
-    </>
+    <TextField
+      label={t('export.limit.label')}
+      placeholder={t('export.limit.none')}
+      hint={hint}
+      error={
+        limit.isValid ? undefined : t(`export.limit.errors.${limit.errorCode}`)
+      }
+      inputMode="decimal"
+      returnKeyType="done"
+      autoCorrect={false}
+      selectTextOnFocus
+      value={value.text}
+      onChangeText={text => onChange({ ...value, text })}
+      accessory={
+        <ChipGroup
+          label={t('export.limit.unit')}
+          isLabelHidden
+          options={SIZE_UNITS.map(unit => ({
+            value: unit,
+            label: t(`export.limit.units.${unit}`),
+          }))}
+          value={findLimitUnit(value) ?? value.unit}
+          onChange={unit => onChange(replaceLimitUnit(value, unit))}
+        />
+      }
+    />
   );
 }

@@ -7,6 +7,8 @@ import {
   type SizeStatus,
 } from '@/utils/byteSize';
 
+const MIN_READABLE_DPI = 150;
+
 export function getResultLimits(
   { presetId }: Project,
   { options }: ExportResult,
@@ -36,4 +38,16 @@ export function getResultStatus(
   limits: SizeLimits,
 ): SizeStatus {
   return getSizeStatus(getDecidingBytes(result, limits), limits);
+}
+
+export function getQualityLevel({
+  dpi,
+}: ExportResult): 'original' | 'sharp' | 'readable' | 'low' {
+  if (dpi === null) {
+    return 'original';
+  }
+  if (dpi < MIN_READABLE_DPI) {
+    return 'low';
+  }
+  return dpi > MIN_READABLE_DPI ? 'sharp' : 'readable';
 }

@@ -1,0 +1,35 @@
+import ScanText from 'lucide-react-native/icons/scan-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ExportResult } from '@/types/export';
+import { DetailRow } from './DetailRow';
+import { getQualityLevel } from './resultStatus';
+
+export function QualityReading({
+  result,
+}: {
+  result: ExportResult;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { dpi, jpegQuality } = result;
+  const level = getQualityLevel(result);
+  const figures = [
+    jpegQuality !== null &&
+      t('export.quality.jpeg', {
+        quality: jpegQuality,
+        formatParams: { quality: { style: 'percent' } },
+      }),
+    dpi === null
+      ? t('export.quality.copied')
+      : t('export.quality.dpi', { dpi }),
+  ];
+  return (
+    <DetailRow
+      icon={level === 'low' ? TriangleAlert : ScanText}
+      iconColor={level === 'low' ? 'warning' : 'textSecondary'}
+      label={t(`export.quality.${level}`)}
+      description={figures.filter(Boolean).join(' · ')}
+    />
+  );
+}
