@@ -1,0 +1,105 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '@/contexts/AppContext';
+import { useToastControls } from '@/contexts/ToastContext';
+import type { ConvertedImage } from '@/engine/import/importImage';
+import { COVER_FRAME } from '@/engine/photo/cropFrame';
+import {
+  importWorkingPhoto,
+  removeResizedPhoto,
+  resizePhoto,
+  type ResizedPhoto,
+} from '@/engine/photo/resizePhoto';
+import { usePickPhoto, type PhotoPicking } from '@/hooks/usePickPhoto';
+import { getErrorCode } from '@/utils/errors';
+import {
+  applyFormChanges,
+  createResizeOptions,
+  INITIAL_FORM,
+  type ResizeForm,
+  type ResizeFormChanges,
+} from './resizeForm';
+
+export interface PhotoResize extends PhotoPicking {
+  photo: ConvertedImage | null;
+  form: ResizeForm;
+  /** Null unless it was built from the current photo and form. */
+  result: ResizedPhoto | null;
+  canResize: boolean;
+  isResizing: boolean;
+  changeForm(changes: ResizeFormChanges): void;
+  startResize(): void;
+  /** Also cancels a resize in progress. */
+  withdrawResult(): void;
+}
+
+export function usePhotoResize(): PhotoResize {
+  const services = useServices();
+  const { fileSystem, haptics } = services;
+  const { showError } = useToastControls();
+  const [photo, setPhoto] = useState<ConvertedImage | null>(null);
+  const [form, setForm] = useState(INITIAL_FORM);
+  const [result, setResult] = useState<ResizedPhoto | null>(null);
+  const [isResizing, setIsResizing] = useState(false);
+  const controller = useRef<AbortController | null>(null);
+  // A withdrawn file stays until the next resize, since a share target may still be reading it.
+  const lastOutputPath = useRef<string | null>(null);
+  const options = createResizeOptions(form);
+
+  function withdrawResult(): void {
+    controller.current?.abort();
+    setResult(null);
+  }
+
+  function changeForm(changes: ResizeFormChanges): void {
+    withdrawResult();
+    setForm(previous => applyFormChanges(previous, changes));
+  }
+
+  const picking = usePickPhoto(async file => {
+    setPhoto(await importWorkingPhoto(services, file));
+    changeForm({ frame: COVER_FRAME });
+    if (photo) {
+      await fileSystem.removePath(photo.path);
+    }
+  });
+
+  async function startResize(): Promise<void> {
+    if (!photo || !options) {
+      return;
+    }
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    Keyboard.dismiss();
+    setIsResizing(true);
+    try {
+      if (lastOutputPath.current) {
+        await removeResizedPhoto(fileSystem, lastOutputPath.current);
+      }
+      const resized = await resizePhoto(services, photo, options, signal);
+      lastOutputPath.current = resized.path;
+      if (!signal.aborted) {
+        setResult(resized);
+        haptics.playEffect(resized.fitted ? 'success' : 'warning');
+      }
+    } catch (error) {
+      if (getErrorCode(error) !== 'cancelled') {
+        showError(error);
+      }
+    } finally {
+      setIsResizing(false);
+    }
+  }
+
+  return {
+    ...picking,
+    photo,
+    form,
+    result,
+    canResize: options !== null && !picking.isImporting,
+    isResizing,
+    changeForm,
+    startResize,
+    withdrawResult,
+  };
+}
