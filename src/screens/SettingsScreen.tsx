@@ -3,9 +3,9 @@ import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
-import { ChipGroup } from '@/components/common/ChipGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
+import { PageSizeField } from '@/components/export/PageSizeField';
 import { PresetField } from '@/components/presets/PresetField';
 import { DeleteAllDataRow } from '@/components/settings/DeleteAllDataRow';
 import { LanguageRow } from '@/components/settings/LanguageRow';
@@ -40,12 +40,8 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('Signatures')}
         />
       </Card>
-      <ChipGroup
+      <PageSizeField
         label={t('settings.defaultPageSize')}
-        options={(['A4', 'Letter', 'original'] as const).map(value => ({
-          value,
-          label: t(`export.pageSizes.${value}`),
-        }))}
         value={pageSize}
         onChange={defaultPageSize => saveSettings({ defaultPageSize })}
       />

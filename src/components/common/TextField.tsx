@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { controlHeight, radius, spacing, typography, useColors } from '@/theme';
 import { AppText } from './AppText';
 
 interface Props extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   /** Shown under the field unless there is an error. */
   hint?: string;
