@@ -1,4 +1,9 @@
-import type { ClipOp, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type {
+  ClipOp,
+  SkCanvas,
+  SkImage,
+  SkRect,
+} from '@shopify/react-native-skia';
 import type { SkiaApi } from '@/services';
 import type { Point, Size } from '@/types/geometry';
 import { drawToImage, encodeJpeg, getImageSize } from '../render/images';
@@ -9,38 +14,37 @@ const INTERSECT: ClipOp = 1;
 
 /** JPEG codes 16x16 blocks almost independently, so a block costs the same in a sample. */
 const BLOCK_SIZE = 16;
-const SAMPLE_FRACTION = 1 / 16;
-/** Its multiples spread evenly and never fall in step with lines of text. */
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-
-interface SampleLayout {
-  sampleSize: Size;
-  /** The top left of each run in the page. A run is one block high and as wide as the sample. */
-  runOrigins: Point[];
-}
+const TILE_WIDTH = 2 * BLOCK_SIZE;
+const DIAGONAL_COUNT = 4;
+/** The measured cost of the seams between tiles. */
+const SEAM_FACTOR = 1.015;
 
 function countBlocks({ width, height }: Size): number {
   return Math.ceil(width / BLOCK_SIZE) * Math.ceil(height / BLOCK_SIZE);
 }
 
-/** Chooses one run from every row of blocks. */
-function computeSampleLayout({ width, height }: Size): SampleLayout {
-  const columnCount = Math.ceil(width / BLOCK_SIZE);
-  const runWidth = Math.min(
-    width,
-    Math.ceil(columnCount * SAMPLE_FRACTION) * BLOCK_SIZE,
-  );
-  const slotCount = Math.round(width / runWidth);
-  const slotStride = (width - runWidth) / Math.max(1, slotCount - 1);
-  const runOrigins = Array.from(
-    { length: Math.ceil(height / BLOCK_SIZE) },
-    (_value, rowIndex) => {
-      const slotIndex = Math.floor(((rowIndex * GOLDEN_RATIO) % 1) * slotCount);
-      const columnIndex = Math.floor((slotIndex * slotStride) / BLOCK_SIZE);
-      return { x: columnIndex * BLOCK_SIZE, y: rowIndex * BLOCK_SIZE };
-    },
-  );
-  return { sampleSize: { width: runWidth, height }, runOrigins };
+function createTileRect(origin: Point): SkRect {
+  return { ...origin, width: TILE_WIDTH, height: BLOCK_SIZE };
+}
+
+/**
+ * Lists tiles along diagonals that wrap around the page. They cross every row
+ * and column evenly. Consecutive tiles also touch, which matters because JPEG
+ * codes a block's mean as a difference from the previous block's.
+ */
+function listTileOrigins({ width, height }: Size): Point[] {
+  const rowCount = Math.max(1, Math.floor(height / BLOCK_SIZE));
+  const columnCount = Math.ceil(width / TILE_WIDTH);
+  const maxX = Math.max(0, width - (width % BLOCK_SIZE) - TILE_WIDTH);
+  const origins: Point[] = [];
+  for (let diagonal = 0; diagonal < DIAGONAL_COUNT; diagonal++) {
+    const firstColumn = Math.floor((diagonal * columnCount) / DIAGONAL_COUNT);
+    for (let row = 0; row < rowCount; row++) {
+      const x = ((firstColumn + row) % columnCount) * TILE_WIDTH;
+      origins.push({ x: Math.min(x, maxX), y: row * BLOCK_SIZE });
+    }
+  }
+  return origins;
 }
 
 /** Restricts drawing to the pixels that `extractSample` reads from a page of `pixelSize`. */
@@ -49,10 +53,9 @@ export function clipToSample(
   canvas: SkCanvas,
   pixelSize: Size,
 ): void {
-  const { sampleSize, runOrigins } = computeSampleLayout(pixelSize);
   const builder = skia.PathBuilder.Make();
-  for (const { x, y } of runOrigins) {
-    builder.addRect(skia.XYWHRect(x, y, sampleSize.width, BLOCK_SIZE));
+  for (const origin of listTileOrigins(pixelSize)) {
+    builder.addRect(createTileRect(origin));
   }
   const path = builder.build();
   canvas.clipPath(path, INTERSECT, false);
@@ -60,21 +63,20 @@ export function clipToSample(
   builder.dispose();
 }
 
-/** Returns about a sixteenth of the blocks of `pageImage`. The caller disposes it. */
+/** Stacks tiles of `pageImage` into one column: 8% of A4 at 200 dpi. The caller disposes it. */
 export function extractSample(skia: SkiaApi, pageImage: SkImage): SkImage {
-  const { sampleSize, runOrigins } = computeSampleLayout(
-    getImageSize(pageImage),
-  );
-  return drawToImage(skia, sampleSize, canvas => {
+  const origins = listTileOrigins(getImageSize(pageImage));
+  const size = { width: TILE_WIDTH, height: origins.length * BLOCK_SIZE };
+  return drawToImage(skia, size, canvas => {
     const paint = skia.Paint();
-    for (const { x, y } of runOrigins) {
+    origins.forEach((origin, index) =>
       canvas.drawImageRect(
         pageImage,
-        skia.XYWHRect(x, y, sampleSize.width, BLOCK_SIZE),
-        skia.XYWHRect(0, y, sampleSize.width, BLOCK_SIZE),
+        createTileRect(origin),
+        createTileRect({ x: 0, y: index * BLOCK_SIZE }),
         paint,
-      );
-    }
+      ),
+    );
     paint.dispose();
   });
 }
@@ -88,5 +90,5 @@ export function estimateJpegBytes(
   const jpeg = encodeJpeg(sample, quality);
   const headerBytes = countJpegHeaderBytes(jpeg);
   const scale = countBlocks(pixelSize) / countBlocks(getImageSize(sample));
-  return headerBytes + (jpeg.length - headerBytes) * scale;
+  return headerBytes + ((jpeg.length - headerBytes) * scale) / SEAM_FACTOR;
 }
