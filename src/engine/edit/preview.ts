@@ -139,6 +139,7 @@ export async function recordAnnotation(
   }
   const annotations = [{ ...annotation, quad: UNIT_QUAD }];
   const picture = recordPicture(skia, OVERLAY_BOUNDS, canvas => {
+    const saveCount = canvas.save();
     // Clean B/W thresholds the signed page, so coloured ink is exported black.
     if (annotation.kind === 'signature' && filter === 'bw') {
       const paint = skia.Paint();
@@ -148,6 +149,7 @@ export async function recordAnnotation(
       canvas.saveLayer(paint);
     }
     drawOverlays(skia, canvas, { annotations, redactions: [] }, resources);
+    canvas.restoreToCount(saveCount);
   });
   // The picture holds its own reference to the signature's pixels.
   disposePageResources(resources);

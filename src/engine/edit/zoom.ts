@@ -5,6 +5,8 @@ import type { Point } from '@/types/geometry';
 import { clampValue } from '@/utils/clampValue';
 import type { Scene } from './scene';
 
+export type ZoomArea = Pick<Scene, 'viewportSize' | 'bounds' | 'pageRect'>;
+
 export interface Zoom {
   scale: number;
   /** The fractions of the page that lie at the centre of the viewport. */
@@ -18,7 +20,7 @@ const DOUBLE_TAP_SCALE = 3;
 
 /** Returns how far the page's centre is from the viewport's, in screen points. */
 export function computeZoomOffset(
-  { pageRect }: Scene,
+  { pageRect }: ZoomArea,
   { scale, center }: Zoom,
 ): Point {
   return {
@@ -28,11 +30,15 @@ export function computeZoomOffset(
 }
 
 /** `point` is in screen points from the top left of the viewport. */
-export function convertToScene(scene: Scene, zoom: Zoom, point: Point): Point {
-  const offset = computeZoomOffset(scene, zoom);
+export function convertToScene(
+  area: ZoomArea,
+  zoom: Zoom,
+  point: Point,
+): Point {
+  const offset = computeZoomOffset(area, zoom);
   return {
-    x: (point.x - scene.viewportSize.width / 2 - offset.x) / zoom.scale,
-    y: (point.y - scene.viewportSize.height / 2 - offset.y) / zoom.scale,
+    x: (point.x - area.viewportSize.width / 2 - offset.x) / zoom.scale,
+    y: (point.y - area.viewportSize.height / 2 - offset.y) / zoom.scale,
   };
 }
 
@@ -44,7 +50,7 @@ function clampCenter(center: number, visibleFraction: number): number {
 
 /** Moves the page by `offset` screen points, as far as its edges allow. */
 export function panZoom(
-  { pageRect, bounds }: Scene,
+  { pageRect, bounds }: ZoomArea,
   { scale, center }: Zoom,
   offset: Point,
 ): Zoom {
@@ -61,24 +67,28 @@ export function panZoom(
 
 /** Multiplies the scale by `factor` and keeps the content under `focalPoint` there. */
 export function scaleZoom(
-  scene: Scene,
+  area: ZoomArea,
   zoom: Zoom,
   factor: number,
   focalPoint: Point,
 ): Zoom {
   const scale = clampValue(zoom.scale * factor, 1, MAX_SCALE);
   const scaled = { scale, center: zoom.center };
-  const before = convertToScene(scene, zoom, focalPoint);
-  const after = convertToScene(scene, scaled, focalPoint);
-  return panZoom(scene, scaled, {
+  const before = convertToScene(area, zoom, focalPoint);
+  const after = convertToScene(area, scaled, focalPoint);
+  return panZoom(area, scaled, {
     x: (after.x - before.x) * scale,
     y: (after.y - before.y) * scale,
   });
 }
 
 /** Zooms in on `focalPoint`, or back out to the whole page. */
-export function toggleZoom(scene: Scene, zoom: Zoom, focalPoint: Point): Zoom {
+export function toggleZoom(
+  area: ZoomArea,
+  zoom: Zoom,
+  focalPoint: Point,
+): Zoom {
   return zoom.scale > 1
     ? INITIAL_ZOOM
-    : scaleZoom(scene, zoom, DOUBLE_TAP_SCALE, focalPoint);
+    : scaleZoom(area, zoom, DOUBLE_TAP_SCALE, focalPoint);
 }
