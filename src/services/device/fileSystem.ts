@@ -27,6 +27,7 @@ function consumeHandle<Result>(
   }
 }
 
+/** Testing for `path` first would fail one of two concurrent removals. */
 async function removePath(path: string): Promise<void> {
   try {
     await RNFS.unlink(path);
@@ -59,9 +60,7 @@ export async function prepareTarget(path: string): Promise<void> {
   await RNFS.mkdir(getDirectoryName(path), {
     NSURLIsExcludedFromBackupKey: true,
   });
-  if (await RNFS.exists(path)) {
-    await removePath(path);
-  }
+  await removePath(path);
 }
 
 export const fileSystem: FileSystem = {
@@ -79,6 +78,13 @@ export const fileSystem: FileSystem = {
     return consumeHandle(getFile(path).open(FileMode.ReadOnly), handle =>
       handle.readBytes(byteCount),
     );
+  },
+
+  async readFileTail(path, byteCount) {
+    return consumeHandle(getFile(path).open(FileMode.ReadOnly), handle => {
+      handle.offset = Math.max(0, (handle.size ?? 0) - byteCount);
+      return handle.readBytes(byteCount);
+    });
   },
 
   async writeFile(path, bytes) {

@@ -48,10 +48,9 @@ async function assertCompleteFile(
   format: ImageConversion['format'],
 ): Promise<void> {
   const expectedTrailer = FILE_TRAILERS[format];
-  const bytes = await fileSystem.readFile(path);
-  const trailer = bytes.subarray(-expectedTrailer.length);
+  const trailer = await fileSystem.readFileTail(path, expectedTrailer.length);
   if (expectedTrailer.some((byte, index) => trailer[index] !== byte)) {
-    throw new Error(`${path} is truncated at ${bytes.length} bytes`);
+    throw new Error(`${path} is truncated: it lacks the ${format} trailer`);
   }
 }
 
