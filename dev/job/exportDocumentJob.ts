@@ -15,6 +15,7 @@ import { getBaseName } from '@/utils/filePath';
 import { openInputFile } from './inputFile';
 import { JobError } from './jobError';
 import { applyPageEdit, pageEditSchema } from './pageEdits';
+import { resolveFormValues } from './resolveFormValues';
 
 export const exportDocumentJobSchema = z.object({
   task: z.literal('exportDocument'),
@@ -99,25 +100,21 @@ async function importProject(
   for (const input of job.inputs) {
     files.push(await importInput(context, input));
   }
-  const pages = arrangePages(
-    files.flatMap(file => file.pages),
-    job,
-  );
+  const importedPages = files.flatMap(file => file.pages);
+  const pages = arrangePages(importedPages, job);
   if (pages.length > MAX_PAGE_COUNT) {
     throw new AppError(
       'too-many-pages',
       `pageCount ${pages.length} exceeds MAX_PAGE_COUNT ${MAX_PAGE_COUNT}`,
     );
   }
-  const pdfSources = files.flatMap(file => file.pdfSources);
-  const formValues = pdfSources.flatMap(source =>
-    Object.entries(job.formValues).map(([fieldName, value]) => ({
-      sourcePath: source.path,
-      fieldName,
-      value,
-    })),
-  );
-  return createProject({ name: 'document', pages, pdfSources, formValues });
+  const project = createProject({
+    name: 'document',
+    pages: importedPages,
+    pdfSources: files.flatMap(file => file.pdfSources),
+  });
+  const formValues = await resolveFormValues(context, project, job.formValues);
+  return { ...project, pages, formValues };
 }
 
 export async function runExportDocumentJob(
