@@ -71,10 +71,13 @@ export function useCapture({
     }
   }
 
-  async function assertCanCapture(): Promise<void> {
+  function assertPageCapacity(): void {
     if (maxPageCount <= 0) {
       throw new AppError('too-many-pages', `maxPageCount is ${maxPageCount}`);
     }
+  }
+
+  async function requestPermission(): Promise<void> {
     const permission = await permissions.requestCamera();
     if (permission !== 'granted') {
       throw new AppError(
@@ -113,7 +116,8 @@ export function useCapture({
 
   async function scanPages(): Promise<void> {
     setStatus('scanning');
-    await assertCanCapture();
+    assertPageCapacity();
+    await requestPermission();
     const files = await documentScanner.scanPages({ maxPageCount });
     // On Android a failure can look like a cancel, so the plain camera stays on offer.
     if (files.length === 0 && Platform.OS === 'ios') {
@@ -127,7 +131,10 @@ export function useCapture({
     setIsTakingPhoto(true);
     setStatus('no-pages');
     try {
-      await assertCanCapture();
+      if (!replacedPageId) {
+        assertPageCapacity();
+      }
+      await requestPermission();
       const file = await camera.takePhoto();
       if (file) {
         setPhotoPageId((await savePhoto(file, replacedPageId)) ?? photoPageId);

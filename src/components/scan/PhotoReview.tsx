@@ -6,12 +6,7 @@ import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Screen } from '@/components/common/Screen';
 import { ToolButton } from '@/components/common/ToolButton';
-import { useToastControls } from '@/contexts/ToastContext';
-import {
-  getSourcePage,
-  MAX_PAGE_COUNT,
-  updateSourcePage,
-} from '@/engine/project/pages';
+import { getSourcePage, updateSourcePage } from '@/engine/project/pages';
 import { useUpdateProject } from '@/hooks/useProject';
 import type { Project } from '@/types/project';
 import { CornerEditor } from './CornerEditor';
@@ -31,17 +26,8 @@ export function PhotoReview({
   onDone,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { showToast } = useToastControls();
   const updateProject = useUpdateProject(project.id);
   const pageIndex = project.pages.findIndex(({ id }) => id === pageId);
-
-  function addPage(): void {
-    if (project.pages.length < MAX_PAGE_COUNT) {
-      onTakePhoto();
-    } else {
-      showToast(t('scan.status.project-full.message'));
-    }
-  }
 
   return (
     <Screen
@@ -53,7 +39,7 @@ export function PhotoReview({
             variant="secondary"
             icon={Plus}
             label={t('scan.addPage')}
-            onPress={addPage}
+            onPress={onTakePhoto}
           />
           <Button label={t('common.done')} onPress={onDone} />
         </ButtonRow>
