@@ -6,6 +6,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { LoadingView } from '@/components/common/LoadingView';
+import { MeasuredView } from '@/components/common/MeasuredView';
 import { StatusView } from '@/components/common/StatusView';
 import { ToolButton } from '@/components/common/ToolButton';
 import { useEngine, useServices } from '@/contexts/AppContext';
@@ -19,7 +20,6 @@ import type { Quad } from '@/types/geometry';
 import type { SourcePage } from '@/types/page';
 import type { PdfState } from '@/types/project';
 import { CornerCanvas } from './CornerCanvas';
-import { MeasuredView } from './MeasuredView';
 import { ResultPanel } from './ResultPanel';
 
 interface Props {
@@ -82,7 +82,7 @@ export function CornerEditor({
           <StatusView
             icon={ImageOff}
             tone="danger"
-            title={t('errors.damaged-file')}
+            title={t('pageTool.renderFailed')}
             message={t('scan.corners.loadFailed')}
           />
         )}
@@ -119,7 +119,7 @@ export function CornerEditor({
         />
         <ToolButton
           icon={RotateCw}
-          label={t('scan.corners.rotate')}
+          label={t('pageTool.tools.rotate')}
           disabled={isDisabled}
           onPress={() => onEdit(rotatePage)}
         />

@@ -85,7 +85,7 @@ export function CornerHandle({
         })}
         accessibilityActions={STEP_ACTIONS.map(({ name }) => ({
           name,
-          label: t(`scan.corners.${name}`),
+          label: t(`pageTool.steps.${name}`),
         }))}
         onAccessibilityAction={event =>
           performStep(event.nativeEvent.actionName)

@@ -1,13 +1,13 @@
 import { Canvas, Fill, Group, type SkImage } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { MeasuredView } from '@/components/common/MeasuredView';
 import { composeMatrices, createRectTransform } from '@/engine/geometry/matrix';
 import { convertSizeToRect, fitSizeInRect } from '@/engine/geometry/shapes';
 import { computePageGeometry } from '@/engine/render/pageGeometry';
 import { pageColors } from '@/theme';
 import type { Size } from '@/types/geometry';
 import type { SourcePage } from '@/types/page';
-import { MeasuredView } from './MeasuredView';
 import { SourceDrawing } from './SourceDrawing';
 
 interface Props {
