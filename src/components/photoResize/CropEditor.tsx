@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 import { Card } from '@/components/common/Card';
-import { MeasuredView } from '@/components/scan/MeasuredView';
+import { MeasuredView } from '@/components/common/MeasuredView';
 import { computeFrameRect, type CropFrame } from '@/engine/photo/cropFrame';
 import { CropControls } from './CropControls';
 import { CropViewport } from './CropViewport';

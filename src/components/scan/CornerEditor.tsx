@@ -6,7 +6,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { LoadingView } from '@/components/common/LoadingView';
-import { MeasuredView } from '@/components/scan/MeasuredView';
+import { MeasuredView } from '@/components/common/MeasuredView';
 import { StatusView } from '@/components/common/StatusView';
 import { ToolButton } from '@/components/common/ToolButton';
 import { useEngine, useServices } from '@/contexts/AppContext';

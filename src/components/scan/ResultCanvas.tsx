@@ -1,7 +1,7 @@
 import { Canvas, Fill, Group, type SkImage } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MeasuredView } from '@/components/scan/MeasuredView';
+import { MeasuredView } from '@/components/common/MeasuredView';
 import { composeMatrices, createRectTransform } from '@/engine/geometry/matrix';
 import { convertSizeToRect, fitSizeInRect } from '@/engine/geometry/shapes';
 import { computePageGeometry } from '@/engine/render/pageGeometry';

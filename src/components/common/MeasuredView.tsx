@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { DirectionView } from '@/components/common/DirectionView';
+import { DirectionView } from './DirectionView';
 import type { Size } from '@/types/geometry';
 
 interface Props {
