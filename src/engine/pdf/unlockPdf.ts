@@ -29,7 +29,12 @@ export async function unlockPdf(
       if (code !== 'password-required' && code !== 'incorrect-password') {
         throw error;
       }
-      password = await requestPassword(code === 'incorrect-password');
+      // Keyboards can type an accent as a separate mark or a digit at full width.
+      const normalized: string | null = password?.normalize('NFKC') ?? null;
+      password =
+        normalized === password
+          ? await requestPassword(code === 'incorrect-password')
+          : normalized;
       if (password === null) {
         throw error;
       }
