@@ -41,10 +41,10 @@ export function CornerEditor({
   const engine = useEngine();
   const { haptics } = useServices();
   const { showError } = useToastControls();
-  const source = useSourceImage(pdfState, page);
+  const { image, isLoading } = useSourceImage(pdfState, page);
   const [isDetecting, setIsDetecting] = useState(false);
   const [warning, setWarning] = useState<string | null>(null);
-  const isDisabled = source.status !== 'ready' || isDetecting;
+  const isDisabled = !image || isDetecting;
 
   function showWarning(text: string): void {
     setWarning(text);
@@ -77,8 +77,8 @@ export function CornerEditor({
   return (
     <View style={[styles.fill, { backgroundColor: colors.surface }]}>
       <View style={[styles.fill, { backgroundColor: colors.surfaceMuted }]}>
-        {source.status === 'loading' && <LoadingView />}
-        {source.status === 'failed' && (
+        {isLoading && <LoadingView />}
+        {!isLoading && !image && (
           <StatusView
             icon={ImageOff}
             tone="danger"
@@ -86,12 +86,12 @@ export function CornerEditor({
             message={t('scan.corners.loadFailed')}
           />
         )}
-        {source.status === 'ready' && (
+        {image && (
           <MeasuredView testID="corner-canvas">
             {size => (
               <CornerCanvas
                 size={size}
-                image={source.image}
+                image={image}
                 page={page}
                 onChange={changeCorners}
                 onReject={() => showWarning(t('scan.corners.invalidShape'))}
@@ -100,9 +100,7 @@ export function CornerEditor({
           </MeasuredView>
         )}
       </View>
-      {source.status === 'ready' && (
-        <ResultPanel image={source.image} page={page} warning={warning} />
-      )}
+      {image && <ResultPanel image={image} page={page} warning={warning} />}
       <View style={styles.tools}>
         {children}
         <ToolButton
