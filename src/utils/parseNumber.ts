@@ -12,6 +12,7 @@ const LOCAL_DIGITS = [
   '০১২৩৪৫৬৭৮৯',
   '੦੧੨੩੪੫੬੭੮੯',
 ].join('');
+const FULL_WIDTH_FORMS = /[\uFF01-\uFF5E]/g;
 
 /** Unlike a comma or a point, the Arabic separators have one meaning each. */
 const DECIMAL_NUMBER = /^(\d*)[.,\u066B]?(\d*)$/;
@@ -24,7 +25,7 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Converts digits, commas and spaces to ASCII, and drops bidi marks and outer spaces. */
 export function normalizeNumberText(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(FULL_WIDTH_FORMS, character => character.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .replace(new RegExp(`[${LOCAL_DIGITS}]`, 'g'), digit =>
       String(LOCAL_DIGITS.indexOf(digit) % 10),

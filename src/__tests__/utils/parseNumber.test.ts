@@ -41,7 +41,7 @@ test.each(['1,000', '1.500', '१२,३४५'])('reports %s as ambiguous', tex
   expect(parseNumber(text).errorCode).toBe('ambiguous-separator');
 });
 
-test.each(['', '.', '1.2.3', '1,,5', '1 5', '1e3', '0x10', '½'])(
+test.each(['', '.', '1.2.3', '1,,5', '1 5', '1e3', '0x10', '½', '2²'])(
   'refuses %j',
   text => {
     expect(parseNumber(text).errorCode).toBe('not-a-number');

@@ -23,15 +23,13 @@ interface Props {
 /** Black and white makes a JPG larger, and would turn a copied page's text into an image. */
 function listConvertiblePages(
   { pages, presetId }: Project,
-  { options, rasterizedPdfPageCount }: ExportResult,
+  { options, copiedPageIds }: ExportResult,
 ): SourcePage[] {
   if (options.format === 'jpg' || findPreset(presetId)?.requiresColor) {
     return [];
   }
   return listSourcePages(pages).filter(
-    page =>
-      page.filter !== 'bw' &&
-      (page.sourceType !== 'pdf' || rasterizedPdfPageCount > 0),
+    page => page.filter !== 'bw' && !copiedPageIds.includes(page.id),
   );
 }
 
