@@ -6,6 +6,12 @@ import type { EngineContext } from '../context';
 /** Resolves to the next password to try, or to null to give up. */
 export type RequestPassword = (isRetry: boolean) => Promise<string | null>;
 
+/** Keyboards can type an accent as a separate mark, or a digit at full width. */
+function findNormalizedVariant(password: string | null): string | null {
+  const normalized = password?.normalize('NFKC') ?? null;
+  return normalized === password ? null : normalized;
+}
+
 /**
  * Opens the PDF at `sourcePath`, requesting passwords until one is accepted,
  * and keeps that one in `context.passwords`.
@@ -29,12 +35,9 @@ export async function unlockPdf(
       if (code !== 'password-required' && code !== 'incorrect-password') {
         throw error;
       }
-      // Keyboards can type an accent as a separate mark or a digit at full width.
-      const normalized: string | null = password?.normalize('NFKC') ?? null;
       password =
-        normalized === password
-          ? await requestPassword(code === 'incorrect-password')
-          : normalized;
+        findNormalizedVariant(password) ??
+        (await requestPassword(code === 'incorrect-password'));
       if (password === null) {
         throw error;
       }
