@@ -34,7 +34,6 @@ export function Magnifier({
   canvasWidth,
   ...source
 }: Props): ReactNode {
-  const opacity = useDerivedValue(() => Number(activeIndex.get() !== null));
   const corner = useDerivedValue(() => quad.get()[activeIndex.get() ?? 0]);
   const lensTransform = useDerivedValue(() => [
     {
@@ -43,7 +42,8 @@ export function Magnifier({
           ? canvasWidth - CENTER_INSET
           : CENTER_INSET,
     },
-    { translateY: CENTER_INSET },
+    // A Picture ignores opacity, so the idle lens is moved off the canvas.
+    { translateY: activeIndex.get() === null ? -CENTER_INSET : CENTER_INSET },
   ]);
   const contentTransform = useDerivedValue(() => [
     { scale: ZOOM },
@@ -52,19 +52,21 @@ export function Magnifier({
   ]);
 
   return (
-    <Group transform={lensTransform} opacity={opacity}>
+    <Group transform={lensTransform}>
       <Circle cx={0} cy={0} r={RADIUS + 4} color={pageColors.mask} />
       <Circle cx={0} cy={0} r={RADIUS + 3} color={pageColors.paper} />
       <Group clip={LENS_CLIP}>
         <Fill color={darkColors.background} />
         <Group transform={contentTransform}>
           <SourceDrawing {...source} />
-          <Path
-            path={path}
-            color={pageColors.handle}
-            style="stroke"
-            strokeWidth={2 / ZOOM}
-          />
+          <Group style="stroke" strokeJoin="round">
+            <Path path={path} color={pageColors.paper} strokeWidth={3 / ZOOM} />
+            <Path
+              path={path}
+              color={pageColors.handle}
+              strokeWidth={1.5 / ZOOM}
+            />
+          </Group>
         </Group>
       </Group>
     </Group>

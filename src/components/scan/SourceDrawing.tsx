@@ -1,14 +1,14 @@
 import {
-  FilterMode,
+  createPicture,
   Group,
-  Image,
-  MipmapMode,
+  Picture,
+  Skia,
   type SkImage,
 } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import type { Matrix } from '@/engine/geometry/matrix';
-
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+import { FULL_RECT } from '@/engine/project/pages';
+import { drawImageInRect } from '@/engine/render/drawImage';
 
 export interface SourceDrawingProps {
   image: SkImage;
@@ -16,22 +16,22 @@ export interface SourceDrawingProps {
   sourceToCanvas: Matrix;
 }
 
-/** Draws a page's source inside a Skia canvas. */
+/** Draws a page's source inside a Skia canvas, with the mipmaps that `Image` ignores. */
 export function SourceDrawing({
   image,
   sourceToCanvas,
 }: SourceDrawingProps): ReactNode {
+  const picture = useMemo(
+    () =>
+      createPicture(canvas => drawImageInRect(Skia, canvas, image, FULL_RECT), {
+        width: 1,
+        height: 1,
+      }),
+    [image],
+  );
   return (
     <Group matrix={sourceToCanvas}>
-      <Image
-        image={image}
-        x={0}
-        y={0}
-        width={1}
-        height={1}
-        fit="fill"
-        sampling={SAMPLING}
-      />
+      <Picture picture={picture} />
     </Group>
   );
 }
