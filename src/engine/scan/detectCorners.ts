@@ -9,21 +9,40 @@ import {
   getImageSize,
   readRgbaPixels,
 } from '../render/images';
-import { findSheetCorners } from './findSheetCorners';
-import type { RgbaImage } from './rgbaImage';
+import {
+  COARSE_DIMENSION,
+  FINE_DIMENSION,
+  findSheetCorners,
+  type DetectionCopies,
+} from './detection/findSheetCorners';
+import type { RgbaImage } from './detection/rgbaImage';
 
-const COARSE_DIMENSION = 256;
-
-function createCopy(
+function resizeImage(
   skia: SkiaApi,
   image: SkImage,
-  dimension: number,
-): RgbaImage {
-  const size = scaleToDimension(getImageSize(image), dimension);
-  const copy = drawToImage(skia, size, canvas =>
+  maxDimension: number,
+): SkImage {
+  const size = scaleToDimension(getImageSize(image), maxDimension);
+  return drawToImage(skia, size, canvas =>
     drawImageInRect(skia, canvas, image, convertSizeToRect(size)),
   );
-  return { ...size, pixels: consumeImage(copy, readRgbaPixels) };
+}
+
+function readRgbaImage(image: SkImage): RgbaImage {
+  return { ...getImageSize(image), pixels: readRgbaPixels(image) };
+}
+
+export function createDetectionCopies(
+  skia: SkiaApi,
+  image: SkImage,
+): DetectionCopies {
+  return consumeImage(resizeImage(skia, image, FINE_DIMENSION), fineImage => ({
+    fine: readRgbaImage(fineImage),
+    coarse: consumeImage(
+      resizeImage(skia, fineImage, COARSE_DIMENSION),
+      readRgbaImage,
+    ),
+  }));
 }
 
 /**
@@ -31,5 +50,5 @@ function createCopy(
  * top left, or null when no sheet is certain.
  */
 export function detectCorners(skia: SkiaApi, image: SkImage): Quad | null {
-  return findSheetCorners(createCopy(skia, image, COARSE_DIMENSION));
+  return findSheetCorners(createDetectionCopies(skia, image));
 }

@@ -51,15 +51,20 @@ function getNormal({ isSteep, slope }: Line): Point {
   return isSteep ? { x: 1, y: -slope } : { x: -slope, y: 1 };
 }
 
-/** Returns the direction of the normal of `line`, in degrees from 0 to 180. */
-export function computeNormalAngle(line: Line): number {
-  const { x, y } = getNormal(line);
-  return ((Math.atan2(y, x) * 180) / Math.PI + 180) % 180;
+/** Returns the degrees, from 0 to 360, clockwise from the x axis to the vector. */
+export function computeDirection(x: number, y: number): number {
+  return ((Math.atan2(y, x) * 180) / Math.PI + 360) % 360;
 }
 
-/** Returns the degrees, from 0 to 90, between two undirected angles. */
+/** Returns the direction of the normal that points to higher minor coordinates. */
+export function computeNormalDirection(line: Line): number {
+  const { x, y } = getNormal(line);
+  return computeDirection(x, y);
+}
+
+/** Returns the degrees, from 0 to 90, between lines with the two directions. */
 export function computeAngleDifference(first: number, second: number): number {
-  const difference = Math.abs(first - second);
+  const difference = Math.abs(first - second) % 180;
   return difference > 90 ? 180 - difference : difference;
 }
 
@@ -91,4 +96,12 @@ export function fitLine(samples: LineSample[], isSteep: boolean): Line {
     (count * productSum - majorSum * minorSum) /
     (count * squareSum - majorSum * majorSum);
   return { isSteep, slope, intercept: (minorSum - slope * majorSum) / count };
+}
+
+export function createLineThrough(from: Point, to: Point): Line {
+  const isSteep = Math.abs(to.y - from.y) > Math.abs(to.x - from.x);
+  const samples = [from, to].map(({ x, y }) =>
+    isSteep ? { major: y, minor: x } : { major: x, minor: y },
+  );
+  return fitLine(samples, isSteep);
 }

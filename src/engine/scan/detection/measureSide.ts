@@ -1,0 +1,100 @@
+import { clampValue } from '@/utils/clampValue';
+import type { LineProfile } from './lineProfile';
+
+/** In pixels. Shorter edges line up by chance. */
+const MIN_STEP_COUNT = 24;
+/** A hand or a faint stretch can hide two thirds of one side. */
+const MIN_COVERAGE = 0.35;
+/** The pixels examined on each side of a corner: well over a card's corner radius. */
+const END_LENGTH = 16;
+/** Blur carries an edge this many pixels past its corner. */
+const CORNER_BLUR = 2;
+
+/** Paper is usually brighter than its background, and print darker than paper. */
+const DARKER_INSIDE_WEIGHT = 0.75;
+/** Charged per pixel, so a stretch without an edge lowers the score. */
+const LENGTH_PENALTY = 0.2;
+/** A sheet's side ends at its corner; a stripe or a desk's edge continues. */
+const OVERSHOOT_PENALTY = 0.7;
+
+/** Fractions of `END_LENGTH` that have an edge, before and past a corner. */
+interface SideEnd {
+  coverage: number;
+  overshoot: number;
+}
+
+/** A side of a clockwise quadrilateral, whose inside is on the right. */
+export interface Side {
+  isBorder: boolean;
+  length: number;
+  /** The fraction of the length that has an edge. */
+  coverage: number;
+  /** The mean strength of the edge that is brighter on the inside. */
+  brighterInsideStrength: number;
+  start: SideEnd;
+  end: SideEnd;
+  score: number;
+}
+
+/** `outward` is the sign of a step from the side past its corner at `position`. */
+function measureEnd(
+  edgeCounts: Float32Array,
+  position: number,
+  outward: number,
+): SideEnd {
+  const lastIndex = edgeCounts.length - 1;
+  const getCount = (distance: number): number =>
+    edgeCounts[clampValue(position + outward * distance, 0, lastIndex)];
+  return {
+    coverage: Math.abs(getCount(0) - getCount(-END_LENGTH)) / END_LENGTH,
+    overshoot:
+      Math.abs(getCount(CORNER_BLUR + END_LENGTH) - getCount(CORNER_BLUR)) /
+      END_LENGTH,
+  };
+}
+
+/**
+ * Measures the gradient support between the major coordinates `from` and `to`.
+ * Returns null when the segment is too short or too sparse to be a side.
+ */
+export function measureSide(
+  profile: LineProfile,
+  from: number,
+  to: number,
+): Side | null {
+  const { isBorder, edgeCounts } = profile;
+  const stepCount = Math.abs(to - from);
+  const edgeCount = Math.abs(edgeCounts[to] - edgeCounts[from]);
+  const coverage = edgeCount / stepCount;
+  if (stepCount < MIN_STEP_COUNT || (coverage < MIN_COVERAGE && !isBorder)) {
+    return null;
+  }
+
+  const { line, brighterLeftStrengths, brighterRightStrengths } = profile;
+  const left = Math.abs(
+    brighterLeftStrengths[to] - brighterLeftStrengths[from],
+  );
+  const right = Math.abs(
+    brighterRightStrengths[to] - brighterRightStrengths[from],
+  );
+  const brighterInside = from < to ? right : left;
+  const darkerInside = from < to ? left : right;
+  const start = measureEnd(edgeCounts, from, Math.sign(from - to));
+  const end = measureEnd(edgeCounts, to, Math.sign(to - from));
+  const overshootCount = (start.overshoot + end.overshoot) * END_LENGTH;
+  const stepLength = Math.hypot(1, line.slope);
+  return {
+    isBorder,
+    length: stepCount * stepLength,
+    coverage,
+    brighterInsideStrength: brighterInside / stepCount,
+    start,
+    end,
+    score:
+      stepLength *
+      (brighterInside +
+        DARKER_INSIDE_WEIGHT * darkerInside -
+        LENGTH_PENALTY * stepCount -
+        OVERSHOOT_PENALTY * overshootCount),
+  };
+}
