@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
 import { Screen } from '@/components/common/Screen';
+import { SegmentedControl } from '@/components/pageTool/SegmentedControl';
 import { DrawPanel } from '@/components/signatures/DrawPanel';
 import { PhotoPanel } from '@/components/signatures/PhotoPanel';
 import { TypePanel } from '@/components/signatures/TypePanel';
@@ -85,16 +87,17 @@ export function NewSignatureScreen({
         />
       }
     >
-      <ChipGroup
-        label={t('signatures.new')}
-        isLabelHidden
-        options={SOURCES.map(value => ({
-          value,
-          label: t(`signatures.source.${value}`),
-        }))}
-        value={source}
-        onChange={setSource}
-      />
+      <View>
+        <SegmentedControl
+          label={t('signatures.new')}
+          options={SOURCES.map(value => ({
+            value,
+            label: t(`signatures.source.${value}`),
+          }))}
+          value={source}
+          onChange={setSource}
+        />
+      </View>
       {source === 'draw' && (
         <DrawPanel strokes={strokes} color={color} onChange={setStrokes} />
       )}

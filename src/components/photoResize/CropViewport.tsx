@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
   photo: { position: 'absolute', left: 0, top: 0 },
   frameLayer: { position: 'absolute', padding: HANDLE_OUTSET },
   mask: { position: 'absolute', backgroundColor: pageColors.mask },
-  outline: { flex: 1, borderWidth: 1.5, borderColor: pageColors.handle },
+  outline: { flex: 1, borderWidth: 1.5, borderColor: pageColors.paper },
   handle: {
     position: 'absolute',
     width: controlHeight.minimum,

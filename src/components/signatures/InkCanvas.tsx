@@ -1,6 +1,7 @@
 import { Canvas, FitBox } from '@shopify/react-native-skia';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MeasuredView } from '@/components/common/MeasuredView';
 import { spacing } from '@/theme';
 import type { Size } from '@/types/geometry';
 
@@ -18,25 +19,24 @@ export function InkCanvas({
   height,
   children,
 }: PropsWithChildren<Props>): ReactNode {
-  const [width, setWidth] = useState(0);
   return (
-    <View
-      aria-hidden
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.container, { height }]}
-    >
-      <Canvas style={styles.canvas}>
-        <FitBox
-          src={{ x: 0, y: 0, ...contentSize }}
-          dst={{
-            ...INSET,
-            width: width - 2 * INSET.x,
-            height: height - 2 * INSET.y,
-          }}
-        >
-          {children}
-        </FitBox>
-      </Canvas>
+    <View aria-hidden style={[styles.container, { height }]}>
+      <MeasuredView>
+        {({ width }) => (
+          <Canvas style={styles.canvas}>
+            <FitBox
+              src={{ x: 0, y: 0, ...contentSize }}
+              dst={{
+                ...INSET,
+                width: width - 2 * INSET.x,
+                height: height - 2 * INSET.y,
+              }}
+            >
+              {children}
+            </FitBox>
+          </Canvas>
+        )}
+      </MeasuredView>
     </View>
   );
 }

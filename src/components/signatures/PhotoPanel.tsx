@@ -1,4 +1,4 @@
-import { Image } from '@shopify/react-native-skia';
+import { FilterMode, Image, MipmapMode } from '@shopify/react-native-skia';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SignatureIcon from 'lucide-react-native/icons/signature';
@@ -22,6 +22,7 @@ import { pageColors } from '@/theme';
 import { InkCanvas } from './InkCanvas';
 
 const PREVIEW_HEIGHT = 200;
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface Props {
   png: SignaturePng | null;
@@ -46,7 +47,6 @@ export function PhotoPanel({ png, onChange }: Props): ReactNode {
         message={t('signatures.photoMessage')}
       >
         <Button
-          variant="secondary"
           icon={ImagePlus}
           label={t('photoResize.choosePhoto')}
           isBusy={isImporting}
@@ -60,7 +60,13 @@ export function PhotoPanel({ png, onChange }: Props): ReactNode {
     <>
       <Card isPadded={false} style={styles.paper}>
         <InkCanvas contentSize={png.pixelSize} height={PREVIEW_HEIGHT}>
-          <Image image={image} x={0} y={0} {...png.pixelSize} />
+          <Image
+            image={image}
+            x={0}
+            y={0}
+            {...png.pixelSize}
+            sampling={SAMPLING}
+          />
         </InkCanvas>
       </Card>
       <ButtonRow>

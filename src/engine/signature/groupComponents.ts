@@ -24,7 +24,7 @@ const WORD_GAP_RATIO = 2;
 const DOT_SIZE = 2;
 
 /** Returns the red, green and blue around `component`, in multiples of the green. */
-export function computePaperHue({ surroundColor }: InkComponent): number[] {
+function computePaperHue({ surroundColor }: InkComponent): number[] {
   return surroundColor.map(value => value / surroundColor[GREEN_OFFSET]);
 }
 

@@ -57,15 +57,22 @@ export function createInkGrid(pixels: Uint8Array, size: Size): InkGrid {
   );
 
   function computeMeanColor(indexes: number[]): number[] {
-    const offsets = indexes.map(index => {
-      const { x, y } = getCellPosition(index, columnCount);
-      return (y * size.width + x) * cellSize * BYTES_PER_PIXEL;
-    });
-    return [0, 1, 2].map(
-      channel =>
-        offsets.reduce((sum, offset) => sum + pixels[offset + channel], 0) /
-        offsets.length,
-    );
+    const sums = [0, 0, 0];
+    let pixelCount = 0;
+    for (const index of indexes) {
+      const cell = getCellPosition(index, columnCount);
+      const endX = Math.min(size.width, (cell.x + 1) * cellSize);
+      const endY = Math.min(size.height, (cell.y + 1) * cellSize);
+      for (let y = cell.y * cellSize; y < endY; y++) {
+        for (let x = cell.x * cellSize; x < endX; x++, pixelCount++) {
+          const offset = (y * size.width + x) * BYTES_PER_PIXEL;
+          sums[0] += pixels[offset];
+          sums[1] += pixels[offset + 1];
+          sums[2] += pixels[offset + 2];
+        }
+      }
+    }
+    return sums.map(sum => sum / pixelCount);
   }
 
   return {

@@ -1,11 +1,7 @@
 import type { Rect } from '@/types/geometry';
 import { AppError } from '@/utils/errors';
 import { filterCells } from '../bilevel/brightnessGrid';
-import {
-  computeGroupBounds,
-  computePaperHue,
-  groupComponents,
-} from './groupComponents';
+import { computeGroupBounds, groupComponents } from './groupComponents';
 import { findInkComponents, type InkComponent } from './inkComponents';
 import type { InkGrid } from './inkGrid';
 
@@ -18,6 +14,8 @@ const FAINT_LINE_RATIO = 0.42;
 const MIN_SIGNATURE_LENGTH = 8;
 /** In cells. Anything thicker is more likely an object, such as the pen. */
 const USUAL_STROKE_THICKNESS = 4;
+/** A camera blurs a fine line to a pale one, so paler ink is deepened to this darkness. */
+const MIN_OUTPUT_DARKNESS = 0.85;
 
 export interface SignatureLocation {
   /** In cells. */
@@ -25,8 +23,8 @@ export interface SignatureLocation {
   /** 1 for each cell on or beside a stroke. */
   mask: Uint8Array;
   inkDarkness: number;
-  /** The paper's red, green and blue, in multiples of its green. */
-  paperHue: number[];
+  /** Red, green and blue, as under white light. */
+  inkColor: Uint8ClampedArray;
 }
 
 /** Favours long, dark, thin lines on a white surface near the photo's centre. */
@@ -60,6 +58,19 @@ function findMainComponent(
   return candidates[scores.indexOf(Math.max(...scores))];
 }
 
+/** Uses means over whole cells, because JPEG spreads a thin stroke's colour onto the paper beside it. */
+function computeInkColor(
+  grid: InkGrid,
+  { cellIndexes, surroundColor, darkness }: InkComponent,
+): Uint8ClampedArray {
+  const absorption = grid
+    .computeMeanColor(cellIndexes)
+    .map((value, channel) => 1 - value / surroundColor[channel]);
+  const gain =
+    Math.max(darkness, MIN_OUTPUT_DARKNESS) / Math.max(...absorption);
+  return Uint8ClampedArray.from(absorption, value => 255 * (1 - gain * value));
+}
+
 /** Tells the signature from specks, ruled lines and the desk, or throws `signature-not-found`. */
 export function locateSignature(grid: InkGrid): SignatureLocation {
   const minDarkness = NOISE_PEAK_RATIO * grid.noiseLevel + MIN_INK_CONTRAST;
@@ -85,6 +96,6 @@ export function locateSignature(grid: InkGrid): SignatureLocation {
     bounds: { x: x - 1, y: y - 1, w: w + 2, h: h + 2 },
     mask: filterCells(mask, grid.columnCount, Math.max),
     inkDarkness: main.darkness,
-    paperHue: computePaperHue(main),
+    inkColor: computeInkColor(grid, main),
   };
 }
