@@ -19,6 +19,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${STATIC_SERVER_PORT}`,
+    actionTimeout: 60_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     screenshot: 'only-on-failure',

@@ -1,0 +1,76 @@
+import { expect, type Page } from '@playwright/test';
+import { getColorName } from '@test/bitmap';
+import { createSolidImage } from '@test/fixtures/images';
+import { readPdfPages } from '@test/readPdf';
+import {
+  dragPointer,
+  getButton,
+  getPosition,
+  pickFiles,
+  test,
+} from './support/app';
+import { downloadExport } from './support/export';
+
+async function importColors(page: Page, colors: string[]) {
+  const files = await Promise.all(
+    colors.map(async color => ({
+      name: `${color}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer: await createSolidImage(color).jpeg().toBuffer(),
+    })),
+  );
+  await pickFiles(page, 'Import photos', files);
+  await expect(getButton(page, `Page ${colors.length}`)).toBeVisible();
+}
+
+test('a page dragged to the front is first in the PDF', async ({ page }) => {
+  await importColors(page, ['red', 'lime', 'blue', 'yellow', 'cyan']);
+  await expect(
+    page.getByTestId('page-thumbnail').filter({ visible: true }),
+  ).toHaveCount(5);
+
+  await dragPointer(
+    page,
+    await getPosition(getButton(page, 'Page 5')),
+    await getPosition(getButton(page, 'Page 1')),
+    { holdMs: 600 },
+  );
+
+  const pdfPages = await readPdfPages((await downloadExport(page)).bytes);
+  expect(pdfPages.map(({ bitmap }) => getColorName(bitmap, 0.5, 0.5))).toEqual([
+    'cyan',
+    'red',
+    'green',
+    'blue',
+    'yellow',
+  ]);
+});
+
+test('a swipe deletes a project after a confirmation', async ({ page }) => {
+  await importColors(page, ['red']);
+  await getButton(page, 'Back').click();
+  const row = getButton(page, /^Document 1/);
+
+  await dragPointer(
+    page,
+    await getPosition(row, 0.9),
+    await getPosition(row, 0.2),
+  );
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByText('No documents yet')).toBeVisible();
+});
+
+test('the last of 200 pages can be deleted after a restart', async ({
+  page,
+}) => {
+  await importColors(page, Array(200).fill('red'));
+  await page.reload();
+
+  await getButton(page, /^Document 1/).click();
+  await getButton(page, 'Delete pages').click();
+  await page.getByRole('checkbox', { name: 'Page 200' }).click();
+  await getButton(page, 'Delete 1 page').click();
+
+  await expect(getButton(page, /^Page \d+$/)).toHaveCount(199);
+});
