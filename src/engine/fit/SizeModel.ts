@@ -4,9 +4,9 @@ import type { PdfEngine } from './pdfEngine';
 
 const SAMPLE_QUALITIES = [MIN_QUALITY, 55, 80, MAX_QUALITY];
 /** Bytes grow with about this power of the dpi. */
-const DPI_EXPONENT = 1.4;
+const DPI_EXPONENT = 1.5;
 // Typical relative errors of an estimate.
-const SAME_DPI_ERROR = 0.02;
+const SAME_DPI_ERROR = 0.025;
 const OTHER_DPI_ERROR = 0.06;
 
 /** Positive values by JPEG quality. */

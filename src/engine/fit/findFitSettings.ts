@@ -8,14 +8,14 @@ import {
 import type { PdfEngine } from './pdfEngine';
 import {
   isMeasuredOverLimit,
-  isProbeDecided,
-  listProbes,
+  listUndecidedProbes,
+  predictErrorBytes,
   predictSettings,
 } from './prediction';
 import { SizeModel } from './SizeModel';
 
 /** How far the pages sampled so far may be from the document's average. */
-const SHARE_TOLERANCE = 0.08;
+const SHARE_TOLERANCE = 0.06;
 /** Leaves 3 of a page's 7 encodes per dpi for correcting a wrong prediction. */
 const MAX_SPECULATIVE_ENCODES = 4;
 
@@ -39,7 +39,7 @@ async function samplePages(
     dpi = low.dpi;
 
     // With an ample or unreachable limit, encoding now saves the second decode.
-    if (isEqual(low, high)) {
+    if (isEqual(low, BEST_SETTINGS) || isEqual(high, SMALLEST_SETTINGS)) {
       await model.addMeasurement(low);
     }
     if (isMeasuredOverLimit(models, SMALLEST_SETTINGS, maxBytes)) {
@@ -49,52 +49,44 @@ async function samplePages(
 }
 
 /**
- * Lists the undecided probes of the prediction, then those of its neighbours
- * within the error: an extra encode costs less than decoding the page again.
- * The list is empty once the prediction is confirmed.
+ * Returns the next encode for the page of `model`, if any: a probe of the
+ * prediction, or else of its neighbours within the error, because an extra
+ * encode costs less than decoding the page again.
  */
-function listOpenProbes(models: SizeModel[], maxBytes: number): FitSettings[] {
-  function listUndecidedProbes(settings: FitSettings | null): FitSettings[] {
-    return listProbes(settings).filter(
-      probe => !isProbeDecided(models, probe, maxBytes),
-    );
-  }
-
-  const prediction = predictSettings(models, maxBytes);
-  if (listUndecidedProbes(prediction).length === 0) {
-    return [];
-  }
-  const errorBytes = Math.hypot(
-    ...models.map(model =>
-      model.predictErrorBytes(prediction ?? SMALLEST_SETTINGS),
-    ),
-  );
-  return [
-    prediction,
-    predictSettings(models, maxBytes - errorBytes),
-    predictSettings(models, maxBytes + errorBytes),
-  ].flatMap(listUndecidedProbes);
-}
-
-/** Encodes the page of `model` at every open probe, updating the prediction after each. */
-async function measureOpenProbes(
+function selectProbe(
   model: SizeModel,
   models: SizeModel[],
   maxBytes: number,
-): Promise<void> {
-  while (true) {
-    const requiredProbes = listProbes(predictSettings(models, maxBytes));
-    const nextProbe = listOpenProbes(models, maxBytes).find(
-      probe =>
-        model.getMeasuredBytes(probe) === undefined &&
-        (model.countMeasurements(probe.dpi) < MAX_SPECULATIVE_ENCODES ||
-          requiredProbes.some(required => isEqual(required, probe))),
-    );
-    if (!nextProbe) {
-      return;
-    }
-    await model.addMeasurement(nextProbe);
+): FitSettings | undefined {
+  const prediction = predictSettings(models, maxBytes);
+  const requiredProbes = listUndecidedProbes(models, prediction, maxBytes);
+  if (requiredProbes.length === 0) {
+    return undefined;
   }
+  const errorBytes = predictErrorBytes(models, prediction ?? SMALLEST_SETTINGS);
+  const speculativeProbes = [maxBytes - errorBytes, maxBytes + errorBytes]
+    .map(bytes => predictSettings(models, bytes))
+    .flatMap(neighbor => listUndecidedProbes(models, neighbor, maxBytes))
+    .filter(
+      ({ dpi }) => model.countMeasurements(dpi) < MAX_SPECULATIVE_ENCODES,
+    );
+  return [...requiredProbes, ...speculativeProbes].find(
+    probe => model.getMeasuredBytes(probe) === undefined,
+  );
+}
+
+/**
+ * Starts with the last page visited, which is still decoded. Large pages come
+ * next: they exceed a limit soonest and hold most of the error.
+ */
+function orderNextPass(models: SizeModel[]): SizeModel[] {
+  const others = models
+    .slice(0, -1)
+    .sort(
+      (a, b) =>
+        b.predictBytes(SMALLEST_SETTINGS) - a.predictBytes(SMALLEST_SETTINGS),
+    );
+  return [...models.slice(-1), ...others];
 }
 
 /**
@@ -107,16 +99,23 @@ export async function findFitSettings(
   pages: Page[],
   maxBytes: number,
 ): Promise<FitSettings | null> {
-  const models = pages.map(page => new SizeModel(engine, page));
+  let models = pages.map(page => new SizeModel(engine, page));
   await samplePages(models, maxBytes);
   if (isMeasuredOverLimit(models, SMALLEST_SETTINGS, maxBytes)) {
     return null;
   }
-  while (listOpenProbes(models, maxBytes).length > 0) {
-    // Each pass starts at the page that is still decoded.
-    for (const model of models.reverse()) {
-      await measureOpenProbes(model, models, maxBytes);
+  while (true) {
+    const prediction = predictSettings(models, maxBytes);
+    if (listUndecidedProbes(models, prediction, maxBytes).length === 0) {
+      return prediction;
+    }
+    models = orderNextPass(models);
+    for (const model of models) {
+      let probe = selectProbe(model, models, maxBytes);
+      while (probe) {
+        await model.addMeasurement(probe);
+        probe = selectProbe(model, models, maxBytes);
+      }
     }
   }
-  return predictSettings(models, maxBytes);
 }

@@ -8,6 +8,8 @@ import {
 } from './fitSettings';
 import type { SizeModel } from './SizeModel';
 
+const QUALITY_STRIDES = [16, 4, 1];
+
 /** Returns the best settings whose predicted bytes fit `maxBytes`, or null. */
 export function predictSettings(
   models: SizeModel[],
@@ -23,17 +25,30 @@ export function predictSettings(
     return null;
   }
   let quality = MIN_QUALITY;
-  while (quality < MAX_QUALITY && isFitting(dpi, quality + 1)) {
-    quality++;
+  for (const stride of QUALITY_STRIDES) {
+    while (
+      quality + stride <= MAX_QUALITY &&
+      isFitting(dpi, quality + stride)
+    ) {
+      quality += stride;
+    }
   }
   return { dpi, quality };
+}
+
+/** Returns the typical error of the predicted total, taking the pages' errors as independent. */
+export function predictErrorBytes(
+  models: SizeModel[],
+  settings: FitSettings,
+): number {
+  return Math.hypot(...models.map(model => model.predictErrorBytes(settings)));
 }
 
 /**
  * Lists the settings whose real sizes confirm `prediction`: it fits, and
  * neither the next quality nor the next dpi at the lowest quality does.
  */
-export function listProbes(prediction: FitSettings | null): FitSettings[] {
+function listProbes(prediction: FitSettings | null): FitSettings[] {
   if (!prediction) {
     return [SMALLEST_SETTINGS];
   }
@@ -59,13 +74,14 @@ export function isMeasuredOverLimit(
 }
 
 /** A probe is decided once every page is measured or the measured pages alone exceed `maxBytes`. */
-export function isProbeDecided(
+export function listUndecidedProbes(
   models: SizeModel[],
-  probe: FitSettings,
+  prediction: FitSettings | null,
   maxBytes: number,
-): boolean {
-  return (
-    models.every(model => model.getMeasuredBytes(probe) !== undefined) ||
-    isMeasuredOverLimit(models, probe, maxBytes)
+): FitSettings[] {
+  return listProbes(prediction).filter(
+    probe =>
+      models.some(model => model.getMeasuredBytes(probe) === undefined) &&
+      !isMeasuredOverLimit(models, probe, maxBytes),
   );
 }
