@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
 import { Screen } from '@/components/common/Screen';
-import { SegmentedControl } from '@/components/pageTool/SegmentedControl';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { DrawPanel } from '@/components/signatures/DrawPanel';
 import { PhotoPanel } from '@/components/signatures/PhotoPanel';
 import { TypePanel } from '@/components/signatures/TypePanel';

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useToastControls } from '@/contexts/ToastContext';
 import { listSourcePages, mapSourcePages } from '@/engine/project/pages';
 import type { PageEditor } from '@/hooks/usePageEditor';
 import type { PageFilter } from '@/types/page';
 import { PanelRow } from './PanelRow';
-import { SegmentedControl } from './SegmentedControl';
 
 const FILTERS: PageFilter[] = ['original', 'bw', 'gray'];
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useToastControls } from '@/contexts/ToastContext';
 import { separateIdSides } from '@/engine/project/arrangePages';
 import type { PageEditor } from '@/hooks/usePageEditor';
 import { spacing, useColors } from '@/theme';
 import type { CompositePage } from '@/types/page';
 import { PanelRow } from './PanelRow';
-import { SegmentedControl } from './SegmentedControl';
 
 interface Props {
   editor: PageEditor;

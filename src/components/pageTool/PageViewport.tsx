@@ -1,16 +1,15 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { DirectionView } from '@/components/common/DirectionView';
 import { LoadingView } from '@/components/common/LoadingView';
+import { MeasuredView } from '@/components/common/MeasuredView';
 import { StatusView } from '@/components/common/StatusView';
 import type { PageEditor } from '@/hooks/usePageEditor';
 import { usePagePreview } from '@/hooks/usePagePreview';
 import { useUnlockPages } from '@/hooks/useUnlockPages';
 import { radius, spacing, useColors } from '@/theme';
-import type { Size } from '@/types/geometry';
 import { getErrorCode } from '@/utils/errors';
 import { PageCanvas } from './PageCanvas';
 
@@ -21,7 +20,6 @@ export function PageViewport({ editor }: { editor: PageEditor }): ReactNode {
   const unlockPages = useUnlockPages(editor.project.pdfSources);
   const { preview, annotationPictures, isRendering, error, reloadPreview } =
     usePagePreview(editor);
-  const [viewportSize, setViewportSize] = useState<Size>();
 
   if (error) {
     return (
@@ -41,25 +39,25 @@ export function PageViewport({ editor }: { editor: PageEditor }): ReactNode {
     );
   }
   return (
-    <DirectionView
+    <View
       testID="page-viewport"
-      direction="ltr"
       aria-busy={isRendering}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setViewportSize({ width: layout.width, height: layout.height })
-      }
       style={[styles.viewport, { backgroundColor: colors.surfaceMuted }]}
     >
-      {preview && annotationPictures && viewportSize ? (
-        <PageCanvas
-          editor={editor}
-          preview={preview}
-          annotationPictures={annotationPictures}
-          viewportSize={viewportSize}
-        />
-      ) : (
-        <LoadingView />
-      )}
+      <MeasuredView testID="page-canvas">
+        {viewportSize =>
+          preview && annotationPictures ? (
+            <PageCanvas
+              editor={editor}
+              preview={preview}
+              annotationPictures={annotationPictures}
+              viewportSize={viewportSize}
+            />
+          ) : (
+            <LoadingView />
+          )
+        }
+      </MeasuredView>
       {preview && isRendering && (
         <View style={[styles.progress, { backgroundColor: colors.surface }]}>
           <ActivityIndicator
@@ -68,7 +66,7 @@ export function PageViewport({ editor }: { editor: PageEditor }): ReactNode {
           />
         </View>
       )}
-    </DirectionView>
+    </View>
   );
 }
 

@@ -14,7 +14,7 @@ const ACCESSIBILITY_STEP_DEGREES = 0.5;
 
 /** The slider counts from -15 degrees, because it treats a `value` of 0 as unset. */
 function convertToDegrees(sliderValue: number): number {
-  return Math.round(10 * sliderValue - 10 * MAX_STRAIGHTEN_DEGREES) / 10 || 0;
+  return (Math.round(10 * sliderValue) - 10 * MAX_STRAIGHTEN_DEGREES) / 10;
 }
 
 interface Props {
@@ -31,10 +31,9 @@ export function StraightenSlider({
   const { t } = useTranslation();
   const colors = useColors();
   const [draggedDegrees, setDraggedDegrees] = useState<number | null>(null);
+  const degrees = draggedDegrees ?? savedDegrees;
   const label = t('pageTool.rotate.straighten');
-  const valueText = t('pageTool.rotate.degrees', {
-    value: draggedDegrees ?? savedDegrees,
-  });
+  const valueText = t('pageTool.rotate.degrees', { value: degrees });
 
   function stepDegrees(actionName: string): void {
     const step =
@@ -94,7 +93,7 @@ export function StraightenSlider({
       <IconButton
         icon={CircleX}
         label={t('pageTool.rotate.reset')}
-        disabled={savedDegrees === 0}
+        disabled={degrees === 0}
         onPress={() => onSave(0)}
       />
     </View>

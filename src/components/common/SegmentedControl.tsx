@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
-import { Touchable } from '@/components/common/Touchable';
 import { controlHeight, radius, spacing, useColors } from '@/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface Props<Value> {
   label: string;
@@ -11,7 +11,7 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice that stays on one row, where chips would wrap and take room from the page. */
+/** A single choice that stays on one row, where chips would wrap. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
