@@ -131,7 +131,7 @@ export async function resolveFormValues(
       throw createValueError(name, 'names no fillable field of any input');
     }
     return matches.map(field => ({
-      sourcePath: field.sourcePath,
+      sourcePath: field.page.sourcePath,
       fieldName: field.name,
       value: parseFieldValue(field, input),
     }));

@@ -1,15 +1,20 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
 import { LoadingView } from '@/components/common/LoadingView';
 import { Screen } from '@/components/common/Screen';
 import { StatusView } from '@/components/common/StatusView';
+import { FieldExcerptSheet } from '@/components/form/FieldExcerptSheet';
 import { FieldList } from '@/components/form/FieldList';
 import { useEngine, usePasswordStore } from '@/contexts/AppContext';
-import { listFormFields } from '@/engine/pdf/form/listFormFields';
+import {
+  listFormFields,
+  type ProjectField,
+} from '@/engine/pdf/form/listFormFields';
 import { hasFormFields, listPdfSources } from '@/engine/project/pdfSources';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useFormDraft } from '@/hooks/useFormDraft';
@@ -26,6 +31,7 @@ export function FormFillScreen({
   const engine = useEngine();
   const unlockSources = usePasswordStore(state => state.unlockSources);
   const [retryCount, setRetryCount] = useState(0);
+  const [excerptField, setExcerptField] = useState<ProjectField | null>(null);
   const { getValue, setValue, invalidField, saveDraft } = useFormDraft(project);
 
   const {
@@ -40,6 +46,11 @@ export function FormFillScreen({
     return listFormFields(engine, project);
   });
   const hasFailed = error !== undefined;
+
+  const showOnPage = useCallback((field: ProjectField) => {
+    Keyboard.dismiss();
+    setExcerptField(field);
+  }, []);
 
   const footer = fields && (
     <>
@@ -80,7 +91,19 @@ export function FormFillScreen({
         </StatusView>
       )}
       {fields && (
-        <FieldList fields={fields} getValue={getValue} onChange={setValue} />
+        <FieldList
+          fields={fields}
+          getValue={getValue}
+          onChange={setValue}
+          onShowOnPage={showOnPage}
+        />
+      )}
+      {excerptField && (
+        <FieldExcerptSheet
+          pdfState={project}
+          field={excerptField}
+          onClose={() => setExcerptField(null)}
+        />
       )}
       <DiscardGuard hasChanges={invalidField !== undefined} />
     </Screen>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { CheckboxRow } from './CheckboxRow';
@@ -6,9 +6,7 @@ import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './fieldProps';
 import { FormTextField } from './FormTextField';
 
-export const FieldInput = memo(function FieldInputContent(
-  props: FieldProps,
-): ReactNode {
+export function FieldInput(props: FieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, value, onChange } = props;
   switch (field.kind) {
@@ -37,4 +35,4 @@ export const FieldInput = memo(function FieldInputContent(
     default:
       return <FormTextField {...props} />;
   }
-});
+}

@@ -1,17 +1,11 @@
 import { createRef, useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FlatList,
-  Keyboard,
-  StyleSheet,
-  View,
-  type TextInput,
-} from 'react-native';
+import { FlatList, Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import type { FieldValue } from '@/engine/pdf/form/formField';
 import type { ProjectField } from '@/engine/pdf/form/listFormFields';
 import { spacing } from '@/theme';
-import { FieldInput } from './FieldInput';
+import { FieldRow } from './FieldRow';
 
 /** In screen heights. Text inputs are costly to mount. */
 const WINDOW_SIZE = 7;
@@ -19,11 +13,17 @@ const WINDOW_SIZE = 7;
 interface Props {
   fields: ProjectField[];
   getValue: (field: ProjectField) => FieldValue;
-  /** Must keep its identity, so that a keystroke renders only its own field. */
+  // Both callbacks must keep their identity, or every row renders on a keystroke.
   onChange: (field: ProjectField, value: FieldValue) => void;
+  onShowOnPage: (field: ProjectField) => void;
 }
 
-export function FieldList({ fields, getValue, onChange }: Props): ReactNode {
+export function FieldList({
+  fields,
+  getValue,
+  onChange,
+  onShowOnPage,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const inputRefs = useMemo(
     () => fields.map(() => createRef<TextInput>()),
@@ -57,26 +57,20 @@ export function FieldList({ fields, getValue, onChange }: Props): ReactNode {
         </AppText>
       }
       renderItem={({ item: field, index }) => (
-        <View style={styles.item}>
-          {field.pageIndex !== fields[index - 1]?.pageIndex && (
-            <AppText role="heading" variant="heading">
-              {t('common.pageNumber', { number: field.pageIndex + 1 })}
-            </AppText>
-          )}
-          <FieldInput
-            field={field}
-            value={getValue(field)}
-            inputRef={inputRefs[index]}
-            onChange={onChange}
-            onSubmit={focusNextField}
-          />
-        </View>
+        <FieldRow
+          field={field}
+          previousField={fields[index - 1]}
+          value={getValue(field)}
+          inputRef={inputRefs[index]}
+          onChange={onChange}
+          onSubmit={focusNextField}
+          onShowOnPage={onShowOnPage}
+        />
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
-  item: { paddingTop: spacing.lg, gap: spacing.md },
+  content: { padding: spacing.lg, paddingEnd: spacing.xs },
 });

@@ -1,5 +1,5 @@
-import type { PDFDict } from '@cantoo/pdf-lib';
-import type { Rect, Size } from '@/types/geometry';
+import type { PDFDict, PDFObject } from '@cantoo/pdf-lib';
+import type { Point, Rect, Size } from '@/types/geometry';
 import {
   composeMatrices,
   createRectTransform,
@@ -13,20 +13,21 @@ import {
   convertRectToQuad,
   transposeSize,
 } from '../geometry/shapes';
-import { getNumbers } from './objects';
+import { getEntry, getNumbers, listNumbers } from './objects';
 
 // In PDF user space y points up, so a Rect's x and y are its bottom left.
 
+/** Reads an array of alternating x and y coordinates. */
+export function listPoints(object: PDFObject | undefined): Point[] {
+  const numbers = listNumbers(object);
+  return numbers.flatMap((y, index) =>
+    index % 2 === 1 ? { x: numbers[index - 1], y } : [],
+  );
+}
+
 export function getRect(dict: PDFDict, key: string): Rect | null {
-  const numbers = getNumbers(dict, key);
-  if (numbers.length !== 4) {
-    return null;
-  }
-  const [x1, y1, x2, y2] = numbers;
-  return computeBounds([
-    { x: x1, y: y1 },
-    { x: x2, y: y2 },
-  ]);
+  const corners = listPoints(getEntry(dict, key));
+  return corners.length === 2 ? computeBounds(corners) : null;
 }
 
 /** Reads /Matrix, which defaults to the identity. */

@@ -169,6 +169,18 @@ describe('a page of 300 by 400 points scaled to A4', () => {
     expect(await readColors([0.6, 0.4])).toEqual(['yellow']);
   });
 
+  test('keeps a highlight whose /Rect is off the page', async () => {
+    const QuadPoints = [100, 250, 200, 250, 100, 150, 200, 150];
+    addAnnotation(page, {
+      Subtype: 'Highlight',
+      C: [1, 1, 0],
+      QuadPoints,
+      Rect: [600, 0, 700, 50],
+    });
+
+    expect(await readColors([0.6, 0.4])).toEqual(['yellow']);
+  });
+
   test('scales its patterns', async () => {
     const Shading = {
       ShadingType: 2,

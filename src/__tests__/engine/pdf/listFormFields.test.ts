@@ -1,4 +1,5 @@
 import { degrees, PDFHexString, PDFName } from '@cantoo/pdf-lib';
+import { createFieldExcerpt } from '@/engine/pdf/form/fieldExcerpt';
 import { listFormFields } from '@/engine/pdf/form/listFormFields';
 import { createTestEngineContext } from '@test/engineContext';
 import {
@@ -66,6 +67,17 @@ describe('on a blank page', () => {
       expect(await listProperty(document, 'name')).toEqual(expectedNames);
     },
   );
+
+  test('crops an excerpt to the corner that holds the field', async () => {
+    addTextField(document, 'name', 10, 10);
+    document.getPage(0).setRotation(degrees(270));
+
+    const { crop } = createFieldExcerpt((await listFields(document))[0]).page;
+
+    expect(crop.x + crop.w).toBeCloseTo(1);
+    expect(crop.y + crop.h).toBeCloseTo(1);
+    expect(crop.h).toBeLessThan(0.7);
+  });
 
   test('labels a field with its tooltip', async () => {
     addTextField(document, 'f1').acroField.dict.set(

@@ -10,10 +10,10 @@ import {
   insetRect,
   rotateSize,
 } from '../coordinates';
-import { getBorderWidth } from '../copy/copyAnnotation';
 import type { CopyContext } from '../copy/copyContext';
 import { hasFlag, type Widget } from '../form/formField';
 import { getDict, getName, getNumber, getNumbers } from '../objects';
+import { getBorderWidth } from '../parse/annotations';
 
 /** An appearance stream under construction. */
 export interface Drawing {

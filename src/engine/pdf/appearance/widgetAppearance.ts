@@ -1,6 +1,5 @@
 import { PDFBool, type PDFRawStream, type PDFRef } from '@cantoo/pdf-lib';
 import { insetRect } from '../coordinates';
-import { findAppearance } from '../copy/copyAnnotation';
 import type { CopyContext } from '../copy/copyContext';
 import {
   hasFlag,
@@ -13,6 +12,7 @@ import {
 } from '../form/formField';
 import { getEntry } from '../objects';
 import { analyzeContent } from '../parse/analyzeContent';
+import { findAppearance, getBorderWidth } from '../parse/annotations';
 import {
   createDrawing,
   drawCheckMark,
@@ -24,7 +24,8 @@ import { drawShapedText } from './shapedText';
 import { drawStandardText, isStandardText } from './standardText';
 import { readTextStyle } from './textStyle';
 
-const TEXT_PADDING_PT = 2;
+/** Between a field's border and its text. */
+const TEXT_PADDING_PT = 1.5;
 
 export function getCurrentValue(
   { editedValues }: CopyContext,
@@ -94,7 +95,11 @@ async function drawFieldText(
       await drawText(copyContext, drawing, character, cellStyle, cells[index]);
     }
   } else {
-    const padding = Math.min(TEXT_PADDING_PT, box.w / 4, box.h / 4);
+    const padding = Math.min(
+      getBorderWidth(widget.dict) + TEXT_PADDING_PT,
+      box.w / 4,
+      box.h / 4,
+    );
     await drawText(
       copyContext,
       drawing,

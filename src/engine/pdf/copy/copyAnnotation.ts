@@ -1,28 +1,20 @@
-import {
-  PDFDict,
-  PDFName,
-  PDFRawStream,
-  type PDFObject,
-} from '@cantoo/pdf-lib';
+import { PDFName, type PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 import type { Rect } from '@/types/geometry';
 import { transformPoint, type Matrix } from '../../geometry/matrix';
 import {
   convertToPdfRect,
   intersectRects,
+  listPoints,
   roundNumber,
   transformRect,
 } from '../coordinates';
+import { getDict, getEntry, getItems, getName, getText } from '../objects';
 import {
-  getDict,
-  getEntry,
-  getItems,
-  getName,
-  getNumber,
-  getNumbers,
-  getText,
-  listNumbers,
-} from '../objects';
-import type { ParsedAnnotation } from '../parse/parsePage';
+  findAppearance,
+  getBorderWidth,
+  POINT_LIST_KEYS,
+  type ParsedAnnotation,
+} from '../parse/annotations';
 import type { CopyContext } from './copyContext';
 import { parseKeyList } from './renderingKeys';
 
@@ -35,21 +27,9 @@ const MARKUP_KEYS = [
   ...LINK_KEYS,
   ...parseKeyList('Contents Name BE IC CA BM DA DS Q LE IT Rotate'),
 ];
-const POINT_LIST_KEYS = ['QuadPoints', 'Vertices', 'L', 'CL'];
 
 const PLAIN_URI = /^\s*(?:https?:|mailto:|tel:|www\.)/i;
 const MIN_VISIBLE_FRACTION = 0.999;
-
-/** Returns the normal appearance stream of an annotation in `state`. */
-export function findAppearance(
-  dict: PDFDict,
-  state = getName(dict, 'AS') ?? 'Off',
-): PDFRawStream | undefined {
-  const normal = getEntry(getDict(dict, 'AP'), 'N');
-  const appearance =
-    normal instanceof PDFDict ? getEntry(normal, state) : normal;
-  return appearance instanceof PDFRawStream ? appearance : undefined;
-}
 
 function findUriAction(link: PDFDict): PDFDict | undefined {
   const action = getDict(link, 'A');
@@ -57,12 +37,6 @@ function findUriAction(link: PDFDict): PDFDict | undefined {
     getName(action, 'S') === 'URI' &&
     PLAIN_URI.test(getText(action, 'URI') ?? '');
   return isPlainUri ? action : undefined;
-}
-
-export function getBorderWidth(dict: PDFDict): number {
-  return (
-    getNumber(getDict(dict, 'BS'), 'W') ?? getNumbers(dict, 'Border')[2] ?? 1
-  );
 }
 
 function isCutByCropBox(rect: Rect, cropBox: Rect): boolean {
@@ -90,16 +64,9 @@ export function isCopyableAnnotation(
 }
 
 function transformPointList(transform: Matrix, pointList: PDFObject): number[] {
-  const numbers = listNumbers(pointList);
-  const result: number[] = [];
-  for (let index = 0; index + 1 < numbers.length; index += 2) {
-    const { x, y } = transformPoint(transform, {
-      x: numbers[index],
-      y: numbers[index + 1],
-    });
-    result.push(roundNumber(x), roundNumber(y));
-  }
-  return result;
+  return listPoints(pointList)
+    .map(point => transformPoint(transform, point))
+    .flatMap(({ x, y }) => [roundNumber(x), roundNumber(y)]);
 }
 
 /** Copies a link or markup annotation and moves it by `transform`. */

@@ -24,12 +24,9 @@ import { copyEditableWidget } from '../form/copyEditableWidget';
 import { createWidgetAppearance } from '../appearance/widgetAppearance';
 import { getStreams } from '../objects';
 import { analyzeContent } from '../parse/analyzeContent';
+import { findAppearance } from '../parse/annotations';
 import type { ParsedPage } from '../parse/parsePage';
-import {
-  copyAnnotation,
-  findAppearance,
-  isCopyableAnnotation,
-} from './copyAnnotation';
+import { copyAnnotation, isCopyableAnnotation } from './copyAnnotation';
 import type { CopyContext } from './copyContext';
 import { addResource } from './outputEntries';
 import { parseKeyList } from './renderingKeys';

@@ -6,7 +6,7 @@ function isValueOfField(
   { sourcePath, fieldName }: FormValue,
   field: ProjectField,
 ): boolean {
-  return fieldName === field.name && sourcePath === field.sourcePath;
+  return fieldName === field.name && sourcePath === field.page.sourcePath;
 }
 
 /** Returns the applicant's value, or else the one that the form came with. */
@@ -33,6 +33,6 @@ export function setFieldValue(
     ? otherValues
     : [
         ...otherValues,
-        { sourcePath: field.sourcePath, fieldName: field.name, value },
+        { sourcePath: field.page.sourcePath, fieldName: field.name, value },
       ];
 }

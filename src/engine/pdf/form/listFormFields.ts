@@ -1,60 +1,56 @@
+import type { Rect } from '@/types/geometry';
+import type { SourcePage } from '@/types/page';
 import type { Project } from '@/types/project';
 import type { EngineContext } from '../../context';
-import { listSourcePages } from '../../project/pages';
+import {
+  composeMatrices,
+  createRotation,
+  createScale,
+} from '../../geometry/matrix';
+import { FULL_RECT, listSourcePages } from '../../project/pages';
 import { hasFormFields, listPdfSources } from '../../project/pdfSources';
-import { getText } from '../objects';
+import { createRectMapping, transformRect } from '../coordinates';
 import { loadParsedPdf, type ParsedPdf } from '../parse/loadParsedPdf';
-import { readXfaLabels } from '../parse/xfa';
+import { createLabelReader } from './fieldLabels';
 import type { FormField, Widget } from './formField';
 import { sortInReadingOrder } from './readingOrder';
 
 export interface ProjectField extends FormField {
   /** Unique within a project, where two forms can share a field name. */
   id: string;
-  sourcePath: string;
   label: string;
-  /** The first project page that shows the field. */
+  /** The first page that shows the field. */
+  page: SourcePage;
+  /** The index of `page` in the project. */
   pageIndex: number;
+  /** The field's widgets, in fractions of the unedited `page`. */
+  widgetBounds: Rect[];
 }
 
-function getPartialName(qualifiedName: string): string {
-  return qualifiedName.slice(qualifiedName.lastIndexOf('.') + 1);
-}
-
-/** Turns `applicant.dateOfBirth_2` into `Applicant date of birth 2`. */
-function humanizeFieldName(qualifiedName: string): string {
-  // The ancestors of an XFA field, which ends in an index, are layout containers.
-  const isXfaName = qualifiedName.endsWith(']');
-  const words = (isXfaName ? getPartialName(qualifiedName) : qualifiedName)
-    .replace(/\[\d+\]/g, '')
-    .replace(
-      /(?<=[a-z])[A-Z](?=[a-z])/g,
-      initial => ` ${initial.toLowerCase()}`,
-    )
-    .replace(/([a-z])([A-Z\d])/g, '$1 $2')
-    .replace(/[\s._]+/g, ' ')
-    .trim();
-  return words.charAt(0).toUpperCase() + words.slice(1);
-}
-
-function createLabelReader(pdf: ParsedPdf): (widget: Widget) => string {
-  const xfaLabels = readXfaLabels(pdf);
-  const fields = new Set([...pdf.widgets.values()].map(widget => widget.field));
-  const partialNames = [...fields].map(field => getPartialName(field.name));
-  return ({ dict, field }) => {
-    const name = getPartialName(field.name);
-    const isUnique =
-      partialNames.indexOf(name) === partialNames.lastIndexOf(name);
-    const label = getText(dict, 'TU') || (isUnique ? xfaLabels.get(name) : '');
-    return label?.replace(/\s+/g, ' ').trim() || humanizeFieldName(field.name);
-  };
-}
-
-function listFillableWidgets(pdf: ParsedPdf, pageIndex: number): Widget[] {
-  const widgets = [...pdf.widgets.values()].filter(
-    widget => widget.pageIndex === pageIndex && widget.field.isFillable,
+/** `bounds` are fractions of the displayed page, from its top left. */
+function listFillableWidgets(
+  pdf: ParsedPdf,
+  pageIndex: number,
+): (Widget & { bounds: Rect })[] {
+  const { cropBox, rotation } = pdf.pages[pageIndex];
+  const toDisplay = composeMatrices(
+    createScale(1, -1),
+    createRotation(rotation),
   );
-  return sortInReadingOrder(widgets, pdf.pages[pageIndex].rotation);
+  const toFractions = composeMatrices(
+    toDisplay,
+    createRectMapping(transformRect(toDisplay, cropBox), FULL_RECT),
+  );
+  return sortInReadingOrder(
+    [...pdf.widgets.values()]
+      .filter(
+        widget => widget.pageIndex === pageIndex && widget.field.isFillable,
+      )
+      .map(widget => ({
+        ...widget,
+        bounds: transformRect(toFractions, widget.rect),
+      })),
+  );
 }
 
 /** Lists the fillable fields on the project's pages, in reading order. */
@@ -62,10 +58,8 @@ export async function listFormFields(
   context: EngineContext,
   project: Pick<Project, 'pages' | 'pdfSources'>,
 ): Promise<ProjectField[]> {
-  const formPages = project.pages.flatMap((projectPage, pageIndex) =>
-    listSourcePages([projectPage])
-      .filter(page => hasFormFields(project, [page]))
-      .map(page => ({ ...page, pageIndex })),
+  const formPages = listSourcePages(project.pages).filter(page =>
+    hasFormFields(project, [page]),
   );
   const fieldsById = new Map<string, ProjectField>();
   for (const source of listPdfSources(project, formPages)) {
@@ -74,21 +68,26 @@ export async function listFormFields(
     for (const page of formPages.filter(
       ({ sourcePath }) => sourcePath === source.path,
     )) {
-      const { sourcePath, pageIndex } = page;
+      const pageIndex = project.pages.findIndex(projectPage =>
+        listSourcePages([projectPage]).includes(page),
+      );
       for (const widget of listFillableWidgets(
         pdf,
         page.sourcePageIndex ?? 0,
       )) {
-        const id = `${sourcePath}:${widget.field.name}`;
-        if (!fieldsById.has(id)) {
-          fieldsById.set(id, {
-            ...widget.field,
-            id,
-            sourcePath,
-            pageIndex,
-            label: readLabel(widget),
-          });
+        const id = `${source.path}:${widget.field.name}`;
+        const field = fieldsById.get(id) ?? {
+          ...widget.field,
+          id,
+          label: readLabel(widget),
+          page,
+          pageIndex,
+          widgetBounds: [],
+        };
+        if (field.page === page) {
+          field.widgetBounds.push(widget.bounds);
         }
+        fieldsById.set(id, field);
       }
     }
   }

@@ -1,40 +1,28 @@
 import type { Rect } from '@/types/geometry';
-import { createRotation } from '../../geometry/matrix';
-import { transformRect } from '../coordinates';
 
 /** The tops of fields in one row differ by less than this fraction of their height. */
 const ROW_TOLERANCE = 0.75;
 
-/**
- * Sorts the items of one page into rows from the top, each from left to right,
- * as the page is displayed after a clockwise `pageRotation`.
- */
-export function sortInReadingOrder<Item extends { rect: Rect }>(
-  items: Item[],
-  pageRotation: number,
-): Item[] {
-  const entries = items
-    .map(item => {
-      const { x, y, h } = transformRect(
-        createRotation(-pageRotation),
-        item.rect,
-      );
-      return { item, left: x, top: y + h, height: h, rowIndex: 0 };
-    })
-    .sort((first, second) => second.top - first.top);
+function isSameRow(first: Rect, second: Rect): boolean {
+  return second.y - first.y < Math.min(first.h, second.h) * ROW_TOLERANCE;
+}
 
-  let rowStart = entries[0];
-  for (const entry of entries) {
-    const isSameRow =
-      rowStart.top - entry.top <
-      Math.min(rowStart.height, entry.height) * ROW_TOLERANCE;
-    entry.rowIndex = rowStart.rowIndex + (isSameRow ? 0 : 1);
-    rowStart = isSameRow ? rowStart : entry;
+/** Sorts the items of one page into rows from the top, each from left to right. */
+export function sortInReadingOrder<Item extends { bounds: Rect }>(
+  items: Item[],
+): Item[] {
+  const rows: Item[][] = [];
+  for (const item of [...items].sort(
+    (first, second) => first.bounds.y - second.bounds.y,
+  )) {
+    const lastRow = rows[rows.length - 1];
+    if (lastRow && isSameRow(lastRow[0].bounds, item.bounds)) {
+      lastRow.push(item);
+    } else {
+      rows.push([item]);
+    }
   }
-  return entries
-    .sort(
-      (first, second) =>
-        first.rowIndex - second.rowIndex || first.left - second.left,
-    )
-    .map(entry => entry.item);
+  return rows.flatMap(row =>
+    row.sort((first, second) => first.bounds.x - second.bounds.x),
+  );
 }

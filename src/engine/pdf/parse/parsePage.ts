@@ -1,16 +1,10 @@
-import { PDFDict } from '@cantoo/pdf-lib';
+import type { PDFDict } from '@cantoo/pdf-lib';
 import type { Rect, Size } from '@/types/geometry';
 import { convertSizeToRect } from '../../geometry/shapes';
 import { PAPER_SIZES_PT } from '../../render/pageLayout';
 import { getRect, intersectRects, rotateSize } from '../coordinates';
-import { getItems, getName, getNumber, inheritEntries } from '../objects';
-import { isOptionalContentVisible } from './optionalContent';
-
-export interface ParsedAnnotation {
-  dict: PDFDict;
-  subtype: string;
-  rect: Rect;
-}
+import { getNumber, inheritEntries } from '../objects';
+import { listVisibleAnnotations, type ParsedAnnotation } from './annotations';
 
 export interface ParsedPage {
   /** Includes the entries that the page inherits. */
@@ -27,29 +21,6 @@ export interface ParsedPage {
 
 const INHERITED_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
 const DEFAULT_MEDIA_BOX = convertSizeToRect(PAPER_SIZES_PT.Letter);
-const HIDDEN_FLAG = 1 << 1;
-const NO_VIEW_FLAG = 1 << 5;
-
-function listVisibleAnnotations(
-  catalog: PDFDict,
-  page: PDFDict,
-  cropBox: Rect,
-): ParsedAnnotation[] {
-  return getItems(page, 'Annots')
-    .filter(dict => dict instanceof PDFDict)
-    .flatMap(dict => {
-      const subtype = getName(dict, 'Subtype') ?? '';
-      const rect = getRect(dict, 'Rect');
-      const flags = getNumber(dict, 'F') ?? 0;
-      const isVisible =
-        rect !== null &&
-        intersectRects(rect, cropBox) !== null &&
-        subtype !== 'Popup' &&
-        (flags & (HIDDEN_FLAG | NO_VIEW_FLAG)) === 0 &&
-        isOptionalContentVisible(catalog, dict);
-      return isVisible ? { dict, subtype, rect } : [];
-    });
-}
 
 export function parsePage(catalog: PDFDict, pageNode: PDFDict): ParsedPage {
   const dict = inheritEntries(pageNode, INHERITED_KEYS);
