@@ -1,6 +1,3 @@
-import Crop from 'lucide-react-native/icons/crop';
-import Expand from 'lucide-react-native/icons/expand';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
@@ -48,7 +45,6 @@ export function ResizeFormStep({ photo, photoResize }: Props): ReactNode {
       <ButtonRow>
         <Button
           variant="secondary"
-          icon={isCovering ? Expand : Crop}
           label={t(
             isCovering ? 'photoResize.wholePhoto' : 'pageTool.crop.reset',
           )}
@@ -58,7 +54,6 @@ export function ResizeFormStep({ photo, photoResize }: Props): ReactNode {
         />
         <Button
           variant="secondary"
-          icon={ImagePlus}
           label={t('photoResize.changePhoto')}
           isBusy={photoResize.isImporting}
           onPress={photoResize.pickPhoto}
