@@ -5,7 +5,7 @@ export interface SizeLimits {
   maxBytes: number | null;
   minBytes?: number | null;
   bytesPerMegabyte?: number;
-  /** The unit of every displayed size. It defaults to the one that suits `maxBytes`. */
+  /** Defaults to the unit that suits `maxBytes`. */
   unit?: SizeUnit;
 }
 
@@ -87,13 +87,17 @@ export function roundSize(
   bytes: number,
   limits: SizeLimits,
 ): { value: number; unit: SizeUnit } {
-  const unit = limits.unit ?? chooseUnit(bytes, limits);
+  // Every minimum is a few kilobytes, whatever the unit of the maximum.
+  const unit =
+    bytes <= (limits.minBytes ?? 0)
+      ? 'KB'
+      : (limits.unit ?? chooseUnit(bytes, limits));
   const unitBytes = getUnitBytes(unit, limits.bytesPerMegabyte);
   if (bytes === limits.maxBytes) {
     const exactDigitCount = countExactDigits(bytes, unitBytes);
     return { unit, value: divideBytes(bytes, unitBytes, exactDigitCount) };
   }
-  const megabyteDigitCount = bytes < unitBytes / 10 ? 3 : 2;
+  const megabyteDigitCount = bytes < unitBytes ? 3 : 2;
   const digitCount = unit === 'MB' ? megabyteDigitCount : 0;
   const ceiling = divideBytes(bytes, unitBytes, digitCount);
   const floor = divideBytes(bytes, unitBytes, digitCount, Math.floor);

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import Sortable from 'react-native-sortables';
 import { launchEditor, pressButton, storeColorProject } from '@test/app';
 import { getColorName } from '@test/bitmap';
 import { exportFromEditor } from '@test/export';
@@ -12,7 +11,7 @@ test('acceptance 5, reorder and delete: the PDF has the page order of the grid',
   await launchEditor(services, await storeColorProject(services, colors));
 
   // The test renderer has no layout, so the grid's drag result is fired directly.
-  fireEvent(screen.UNSAFE_getByType(Sortable.Grid), 'dragEnd', {
+  fireEvent(screen.UNSAFE_getByProps({ sortEnabled: true }), 'dragEnd', {
     fromIndex: 4,
     toIndex: 0,
   });

@@ -24,16 +24,7 @@ export function BuildingStep({
   const { t, i18n } = useTranslation();
   const title = t('export.progress.title');
   return (
-    <Screen
-      title={t('export.title')}
-      footer={
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onCancel}
-        />
-      }
-    >
+    <Screen title={t('export.title')}>
       <View style={styles.content}>
         <PageThumbnail
           pdfState={project}
@@ -55,6 +46,14 @@ export function BuildingStep({
           </AppText>
         </View>
         <ProgressBar label={title} fraction={progress} />
+        {/* In the footer, a double tap on Build would press it. */}
+        <View style={styles.cancelButton}>
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={onCancel}
+          />
+        </View>
       </View>
     </Screen>
   );
@@ -74,6 +73,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     marginBottom: spacing.lg,
   },
+  cancelButton: { marginTop: spacing.xl },
   figures: {
     flexDirection: 'row',
     justifyContent: 'space-between',

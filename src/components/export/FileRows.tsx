@@ -23,12 +23,18 @@ interface Props {
 export function FileRows({ result, limits }: Props): ReactNode {
   const { t } = useTranslation();
   const formatSize = useFormatSize(limits);
-  const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
   const { files, options } = result;
+  // The button takes a row itself, so it never hides only one.
+  const [isCollapsed, setIsCollapsed] = useState(
+    files.length > COLLAPSED_ROW_COUNT + 1,
+  );
+  const visibleFiles = isCollapsed
+    ? files.slice(0, COLLAPSED_ROW_COUNT)
+    : files;
   const isPdf = options.format === 'pdf';
   return (
     <>
-      {files.slice(0, rowCount).map(({ path, bytes, pageCount }) => {
+      {visibleFiles.map(({ path, bytes, pageCount }) => {
         const status = getSizeStatus(bytes, limits);
         const isFailing = isFailingStatus(status);
         const details = [
@@ -46,11 +52,11 @@ export function FileRows({ result, limits }: Props): ReactNode {
           />
         );
       })}
-      {rowCount < files.length && (
+      {isCollapsed && (
         <Button
           variant="secondary"
           label={t('export.showAllFiles')}
-          onPress={() => setRowCount(files.length)}
+          onPress={() => setIsCollapsed(false)}
         />
       )}
     </>

@@ -37,7 +37,6 @@ export function LimitField({
       inputMode="decimal"
       returnKeyType="done"
       autoCorrect={false}
-      selectTextOnFocus
       value={value.text}
       onChangeText={text => onChange({ ...value, text })}
       accessory={

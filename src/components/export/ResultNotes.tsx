@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
+import { findPreset } from '@/data/presets';
 import { isOriginalSufficient } from '@/engine/export/isOriginalSufficient';
 import { listPdfSources } from '@/engine/project/pdfSources';
 import type { ExportResult } from '@/types/export';
@@ -16,9 +17,12 @@ export function ResultNotes({ project, result }: Props): ReactNode {
   const { t } = useTranslation();
   const { options, rasterizedPdfPageCount } = result;
   const sources = listPdfSources(project, project.pages);
+  const minBytes = findPreset(project.presetId)?.minBytes ?? 0;
+  const isOriginalAccepted =
+    isOriginalSufficient(project, options) && sources[0].bytes >= minBytes;
   return (
     <>
-      {isOriginalSufficient(project, options) && (
+      {isOriginalAccepted && (
         <Notice message={t('export.notes.originalFits')} />
       )}
       {sources.some(source => source.isSigned) && (

@@ -59,14 +59,14 @@ export function SizeSummary({
               </AppText>
             )}
             {maxBytes !== null && (
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                // The label follows its mark into the nearer half of the gauge.
-                style={maxBytes > bytes / 2 && styles.endLabel}
-              >
-                {t('export.size.limit', { size: formatSize(maxBytes) })}
-              </AppText>
+              <View style={styles.limitLabel}>
+                {/* The spacers keep the label under its mark. */}
+                <View style={{ flexGrow: maxBytes }} />
+                <AppText variant="caption" color="textSecondary">
+                  {t('export.size.limit', { size: formatSize(maxBytes) })}
+                </AppText>
+                <View style={{ flexGrow: Math.max(0, bytes - maxBytes) }} />
+              </View>
             )}
           </View>
         </View>
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   badge: { maxWidth: '100%', paddingTop: spacing.xs },
-  endLabel: { marginStart: 'auto' },
+  limitLabel: { flexGrow: 1, flexDirection: 'row' },
 });

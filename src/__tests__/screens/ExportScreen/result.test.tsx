@@ -50,7 +50,7 @@ describe('after a build', () => {
     expect(services.haptics.playEffect).toHaveBeenLastCalledWith('success');
   });
 
-  test('the export can be shared again after a restart', async () => {
+  test('the export outlives the share sheet and a restart', async () => {
     const sharedFiles = await shareExport(services);
     screen.unmount();
 

@@ -185,15 +185,25 @@ test('a project without form fields has no flatten switch', async () => {
   expect(screen.queryByLabelText('Flatten form fields')).toBeNull();
 });
 
-test('the flatten switch starts on and reaches the build', async () => {
-  const project = await createPdfProject(createEngineContext(services), [
-    await createFormPdf(),
-  ]);
-  await launchExport(services, await storeProject(services, project));
-  const flattenSwitch = screen.getByLabelText('Flatten form fields');
-  expect(flattenSwitch).toBeChecked();
+describe('a project with form fields', () => {
+  beforeEach(async () => {
+    const project = await createPdfProject(createEngineContext(services), [
+      await createFormPdf(),
+    ]);
+    await launchExport(services, await storeProject(services, project));
+  });
 
-  fireEvent(flattenSwitch, 'valueChange', false);
+  test('is flattened by default', async () => {
+    expect(await loadBuiltOptions()).toMatchObject({ flattenForm: true });
+  });
 
-  expect(await loadBuiltOptions()).toMatchObject({ flattenForm: false });
+  test('is not flattened with the switch off', async () => {
+    fireEvent(
+      screen.getByLabelText('Flatten form fields'),
+      'valueChange',
+      false,
+    );
+
+    expect(await loadBuiltOptions()).toMatchObject({ flattenForm: false });
+  });
 });
