@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 import { createPresetFileName } from '@/data/presetFileName';
 import { findPreset } from '@/data/presets';
 import type { ExportOptions, ExportResult, PageSize } from '@/types/export';
@@ -27,7 +27,7 @@ export function findCurrentExport(
   options: ExportOptions | null,
 ): ExportResult | null {
   return lastExport?.projectRevision === revision &&
-    isDeepEqual(lastExport.options, options)
+    isEqual(lastExport.options, options)
     ? lastExport
     : null;
 }

@@ -55,6 +55,16 @@ export function createFileName(
   return trimBaseName(characters.join('')) + ending;
 }
 
+/** Names one JPG of an export. */
+export function createPageFileName(
+  typedName: string,
+  fallbackName: string,
+  pageNumber: number,
+): string {
+  const suffix = `_p${String(pageNumber).padStart(2, '0')}`;
+  return createFileName(typedName, fallbackName, 'jpg', suffix);
+}
+
 /**
  * Names one PDF of a split export. The suffix reuses a separator of the name,
  * because some portals refuse underscores, hyphens or spaces.

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { suggestFileName } from '@/data/presetFileName';
-import { createFileName } from '@/utils/fileName';
+import { createFileName, createPageFileName } from '@/utils/fileName';
 import type { ExportForm } from './useExportForm';
 
 interface Props {
@@ -15,12 +15,10 @@ interface Props {
 export function FileNameField({ form, projectName }: Props): ReactNode {
   const { t } = useTranslation();
   const { fileName, format } = form.values;
-  const firstFileName = createFileName(
-    fileName,
-    projectName,
-    format,
-    format === 'jpg' ? '_p01' : '',
-  );
+  const firstFileName =
+    format === 'jpg'
+      ? createPageFileName(fileName, projectName, 1)
+      : createFileName(fileName, projectName, format);
   const suggestedName =
     form.preset && suggestFileName(form.preset, fileName || projectName);
   return (

@@ -1,5 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
 import { findPreset } from '@/data/presets';
+import { useAutosave } from '@/hooks/useAutosave';
 import { useDefaultPageSize } from '@/hooks/useDefaultPageSize';
 import { useUpdateProject } from '@/hooks/useProject';
 import { resolveExportOptions } from '@/store/exportOptions';
@@ -13,11 +15,6 @@ import {
   type LimitInput,
 } from '@/utils/parseLimit';
 
-/** Saving a project of 200 pages at every keystroke would make typing lag. */
-const SAVE_DELAY_MS = 500;
-
-type Draft = Pick<Project, 'presetId' | 'exportOverrides'>;
-
 export interface ExportForm {
   /** Includes the edits that are not saved yet. */
   project: Project;
@@ -27,38 +24,17 @@ export interface ExportForm {
   limitInput: LimitInput;
   /** What Build uses; null while the limit field is invalid. */
   options: ExportOptions | null;
+  /** Discards the edits to every field that a preset fills in. */
   selectPreset(preset: Preset | null): void;
   setLimitInput(input: LimitInput): void;
   setValues(changes: Partial<ExportOptions>): void;
 }
 
-/** Form state that is saved to `project` after a pause in editing, and on unmount. */
-function useDraft(project: Project): [Draft, (draft: Draft) => void] {
-  const { id, presetId, exportOverrides } = project;
-  const updateProject = useUpdateProject(id);
-  const [draft, setDraft] = useState({ presetId, exportOverrides });
-
-  const saveDraft = useEffectEvent(() => {
-    if (
-      draft.presetId !== presetId ||
-      draft.exportOverrides !== exportOverrides
-    ) {
-      updateProject(() => draft);
-    }
-  });
-
-  useEffect(() => {
-    const timer = setTimeout(() => saveDraft(), SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [draft]);
-  useEffect(() => () => saveDraft(), []);
-
-  return [draft, setDraft];
-}
-
 export function useExportForm(storedProject: Project): ExportForm {
   const defaultPageSize = useDefaultPageSize();
-  const [draft, setDraft] = useDraft(storedProject);
+  const { id, presetId, exportOverrides } = storedProject;
+  const updateProject = useUpdateProject(id);
+  const [draft, setDraft] = useState({ presetId, exportOverrides });
   const project = { ...storedProject, ...draft };
   const preset = findPreset(draft.presetId);
   const values = resolveExportOptions(project, defaultPageSize);
@@ -67,6 +43,12 @@ export function useExportForm(storedProject: Project): ExportForm {
   );
   const isValid = parseLimit(limitInput, preset?.bytesPerMegabyte).isValid;
   const fileName = sanitizeBaseName(values.fileName) || project.name;
+
+  useAutosave(draft, () => {
+    if (!isEqual(draft, { presetId, exportOverrides })) {
+      updateProject(() => draft);
+    }
+  });
 
   function setValues(changes: Partial<ExportOptions>): void {
     setDraft({

@@ -17,7 +17,7 @@ export function PresetSearchField({ query, onChange }: Props): ReactNode {
   const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
   return (
     <View style={styles.field}>
-      <View style={styles.icon}>
+      <View style={[StyleSheet.absoluteFill, styles.icon]}>
         <Icon icon={Search} color="textSecondary" />
       </View>
       <TextInput
@@ -41,14 +41,17 @@ export function PresetSearchField({ query, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { justifyContent: 'center', marginHorizontal: spacing.lg },
-  icon: { position: 'absolute', start: spacing.lg },
+  field: { marginHorizontal: spacing.lg },
+  icon: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   input: {
     minHeight: controlHeight.minimum,
-    paddingStart: controlHeight.minimum,
-    paddingEnd: spacing.lg,
+    paddingHorizontal: controlHeight.minimum,
     borderRadius: radius.pill,
     borderWidth: 1,
-    fontSize: typography.heading.fontSize,
+    fontSize: typography.body.fontSize,
   },
 });
