@@ -43,8 +43,14 @@ function findOverlayWithin(
   point: Point,
   margin: number,
 ): Overlay | undefined {
+  const isHit = (quad: Quad): boolean =>
+    isPointInQuad(point, outsetQuad(quad, margin));
+  // An overlay that the crop hides must not be moved by a touch beside the page.
+  if (!isHit(convertRectToQuad(scene.pageRect))) {
+    return undefined;
+  }
   return listEditableOverlays(scene)
-    .filter(({ quad }) => isPointInQuad(point, outsetQuad(quad, margin)))
+    .filter(({ quad }) => isHit(quad))
     .pop();
 }
 

@@ -76,7 +76,7 @@ export function outsetQuad(quad: Quad, distance: number): Quad {
   }) as Quad;
 }
 
-export function translateQuad(quad: Quad, offset: Point): Quad {
+function translateQuad(quad: Quad, offset: Point): Quad {
   return quad.map(({ x, y }) => ({ x: x + offset.x, y: y + offset.y })) as Quad;
 }
 
@@ -142,7 +142,7 @@ export function resizeQuadUniformly(
   return scaleQuad(quad, anchorIndex, { x: scale, y: scale });
 }
 
-/** Shrinks and moves `quad` as little as puts all of it within `bounds`. */
+/** Fits `quad` within `bounds` with the least reduction and translation. */
 export function constrainQuad(quad: Quad, bounds: Rect): Quad {
   const extent = computeBounds(quad);
   const scale = Math.min(1, bounds.w / extent.w, bounds.h / extent.h);

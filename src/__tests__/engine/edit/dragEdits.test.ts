@@ -121,6 +121,16 @@ describe('redact', () => {
     });
   });
 
+  test('a box that the crop hides cannot be moved', () => {
+    const cropped = createScene('redact', {
+      pageRect: { ...PAGE_RECT, h: 150 },
+    });
+
+    expect(findDragTarget(cropped, undefined, { x: 50, y: 10 }, 1).kind).toBe(
+      'drawRedaction',
+    );
+  });
+
   test('a handle dragged past the opposite corner leaves a box of the minimum size', () => {
     const quad = dragQuad(scene, { x: 108, y: 28 }, { x: -80, y: -80 }, BOX);
 

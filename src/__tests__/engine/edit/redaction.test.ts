@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { addRedaction } from '@/engine/edit/overlayEdits';
 import { computeScene, convertToSource } from '@/engine/edit/scene';
+import { exportProject } from '@/engine/export/exportProject';
 import { createRectTransform, transformQuad } from '@/engine/geometry/matrix';
 import { convertRectToQuad, scaleToDimension } from '@/engine/geometry/shapes';
 import {
@@ -23,6 +24,7 @@ import { createSourcePath, resolveDataPath } from '@/storage/paths';
 import { readBitmap } from '@test/bitmap';
 import { computeRectError, findDarkBounds } from '@test/darkBounds';
 import { createTestEngineContext } from '@test/engineContext';
+import { readPdfPages } from '@test/readPdf';
 
 const SOURCE_SIZE = { width: 180, height: 240 };
 const OUTPUT_DIMENSION = 320;
@@ -163,6 +165,23 @@ async function renderBitmap(page) {
   return consumeImage(image, readBitmap);
 }
 
+async function exportBitmap(page) {
+  const project = createProject({ name: 'Redacted', pages: [page] });
+  const { files } = await exportProject(context, project, {
+    maxBytes: null,
+    pageSize: 'original',
+    format: 'pdf',
+    fileName: '',
+    splitOutput: false,
+    flattenForm: true,
+  });
+  const { fileSystem } = context;
+  const bytes = await fileSystem.readFile(
+    resolveDataPath(fileSystem, files[0].path),
+  );
+  return (await readPdfPages(bytes))[0].bitmap;
+}
+
 function countValues({ data }, predicate) {
   let count = 0;
   for (let index = 0; index < data.length; index++) {
@@ -241,5 +260,34 @@ test('a redaction is rendered where it was drawn, after any earlier edits', asyn
       },
     ),
     { numRuns: 25 },
+  );
+});
+
+test('the exported PDF has the box where its content went, after any later edits', async () => {
+  const box = { x: 50, y: 70, w: 50, h: 40 };
+  const markedPage = await createPageWithBox(box, 'black');
+  await fc.assert(
+    fc.asyncProperty(anyEdits, async edits => {
+      const expected = findDarkBounds(
+        await renderBitmap(applyEdits(markedPage, edits)),
+      );
+      // A crop can remove all of the box.
+      fc.pre(expected !== null);
+
+      const exported = await exportBitmap(
+        applyEdits(redactSourceBox(blankPage, box), edits),
+      );
+
+      expect(computeRectError(findDarkBounds(exported), expected)).toBeLessThan(
+        0.015,
+      );
+    }),
+    {
+      numRuns: 6,
+      examples: [
+        [[['rotate'], ['straighten', 9], ['filter', 'bw']]],
+        [[['filter', 'bw'], ['combine'], ['extract']]],
+      ],
+    },
   );
 });
