@@ -9,7 +9,6 @@ import { listPdfSources } from '../project/pdfSources';
 import { computePageLayout } from '../render/pageLayout';
 import { createCopyContext } from './copy/copyContext';
 import { copyPage } from './copy/copyPage';
-import { loadParsedPdf } from './parse/loadParsedPdf';
 import { createPeriodicYield } from './periodicYield';
 
 export interface CopyOptions {
@@ -63,12 +62,11 @@ export async function copyPdfPages(
   const copies = new Map<string, PDFPage>();
   const yieldPeriodically = createPeriodicYield(signal);
   for (const source of listPdfSources(pdfState, pages)) {
-    const pdf = await loadParsedPdf(context, source);
-    const copyContext = createCopyContext(
+    const copyContext = await createCopyContext(
       context,
-      pdf,
+      source,
       output,
-      pdfState.formValues.filter(value => value.sourcePath === source.path),
+      pdfState.formValues,
     );
     for (const page of pages.filter(
       ({ sourcePath }) => sourcePath === source.path,
@@ -76,7 +74,7 @@ export async function copyPdfPages(
       await yieldPeriodically();
       const copy = await copyPage(
         copyContext,
-        pdf.pages[page.sourcePageIndex ?? 0],
+        copyContext.source.pages[page.sourcePageIndex ?? 0],
         {
           sizePt: computePageLayout(page, pageSize).sizePt,
           rotation: page.rotation,

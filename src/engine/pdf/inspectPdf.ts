@@ -95,12 +95,12 @@ function isContentMissing({ dict }: ParsedPage): boolean {
 /** Copies the pages once, so that an export does not fail on content that cannot be scanned. */
 async function assertCopyable(
   context: EngineContext,
-  pdf: ParsedPdf,
+  source: StoredPdf,
   pages: ParsedPage[],
 ): Promise<void> {
-  const copyContext = createCopyContext(
+  const copyContext = await createCopyContext(
     context,
-    pdf,
+    source,
     await PDFDocument.create(),
     [],
   );
@@ -130,7 +130,7 @@ async function inspectParsedPdf(
   );
   await assertCopyable(
     context,
-    pdf,
+    source,
     pdf.pages.filter((_page, pageIndex) => pageSizes[pageIndex]),
   );
   const formPageIndexes = [...pdf.widgets.values()]

@@ -8,9 +8,10 @@ import type { SourcePage } from '@/types/page';
 import type { PdfState } from '@/types/project';
 import { createId } from '@/utils/createId';
 import type { EngineContext } from '../context';
-import { hasFormFields } from '../project/pdfSources';
+import { hasFormFields, listPdfSources } from '../project/pdfSources';
 import { loadImage } from '../render/images';
-import { copyPdfPages } from './copyPdfPages';
+import { createCopyContext } from './copy/copyContext';
+import { copyPage } from './copy/copyPage';
 import { OBJECTS_PER_TICK } from './parse/loadParsedPdf';
 
 type PageLocation = Pick<PdfPageRequest, 'path' | 'password' | 'pageIndex'>;
@@ -20,18 +21,22 @@ async function createFilledPdf(
   pdfState: PdfState,
   page: SourcePage,
 ): Promise<Uint8Array> {
+  const [source] = listPdfSources(pdfState, [page]);
   const document = await PDFDocument.create();
-  const copies = await copyPdfPages(
+  const copyContext = await createCopyContext(
     context,
-    pdfState,
+    source,
     document,
-    [{ ...page, rotation: 0 }],
-    {
-      pageSize: 'original',
-      flattenForm: true,
-    },
+    pdfState.formValues,
   );
-  copies.forEach(copy => document.addPage(copy));
+  const parsedPage = copyContext.source.pages[page.sourcePageIndex ?? 0];
+  document.addPage(
+    await copyPage(copyContext, parsedPage, {
+      sizePt: parsedPage.size,
+      rotation: 0,
+      flattenForm: true,
+    }),
+  );
   return document.save({
     useObjectStreams: false,
     objectsPerTick: OBJECTS_PER_TICK,

@@ -219,14 +219,34 @@ test.each([true, false])(
   },
 );
 
-test('a rasterised page follows changes to its values', async () => {
-  const project = await createFilledProject({ fullName: 'Nguyễn' });
-  const hasName = async pdfState =>
-    consumeImage(
-      await rasterizePdfPage(context, pdfState, project.pages[0], PAGE_SIZE),
-      image => hasInk(readBitmap(image), FULL_NAME_RECT),
+describe('a rasterised page', () => {
+  async function rasterizeFirstPage(project, edits = {}) {
+    const page = { ...project.pages[0], ...edits };
+    return consumeImage(
+      await rasterizePdfPage(context, project, page, PAGE_SIZE),
+      readBitmap,
     );
+  }
 
-  expect(await hasName(project)).toBe(true);
-  expect(await hasName({ ...project, formValues: [] })).toBe(false);
+  test('follows changes to its values', async () => {
+    const project = await createFilledProject({ fullName: 'Nguyễn' });
+
+    const filled = await rasterizeFirstPage(project);
+    const blank = await rasterizeFirstPage({ ...project, formValues: [] });
+
+    expect(hasInk(filled, FULL_NAME_RECT)).toBe(true);
+    expect(hasInk(blank, FULL_NAME_RECT)).toBe(false);
+  });
+
+  test('leaves rotation and crop to drawPage', async () => {
+    const edits = { rotation: 90, crop: { x: 0, y: 0, w: 1, h: 0.2 } };
+
+    const edited = await rasterizeFirstPage(
+      await createFilledProject({}),
+      edits,
+    );
+    const unedited = await rasterizeFirstPage(await createFilledProject({}));
+
+    expect(Buffer.compare(edited.data, unedited.data)).toBe(0);
+  });
 });

@@ -3,7 +3,11 @@ import type { FormValue } from '@/types/project';
 import type { EngineContext } from '../../context';
 import { FieldTree } from '../form/FieldTree';
 import type { FieldValue } from '../form/formField';
-import type { ParsedPdf } from '../parse/loadParsedPdf';
+import {
+  loadParsedPdf,
+  type ParsedPdf,
+  type StoredPdf,
+} from '../parse/loadParsedPdf';
 import { ResourceCopier } from './ResourceCopier';
 
 /** The state that the copied pages of one source share. */
@@ -17,12 +21,13 @@ export interface CopyContext {
   editedValues: Map<string, FieldValue>;
 }
 
-export function createCopyContext(
+export async function createCopyContext(
   engine: EngineContext,
-  source: ParsedPdf,
+  storedPdf: StoredPdf,
   output: PDFDocument,
   formValues: FormValue[],
-): CopyContext {
+): Promise<CopyContext> {
+  const source = await loadParsedPdf(engine, storedPdf);
   return {
     engine,
     source,
@@ -30,7 +35,9 @@ export function createCopyContext(
     copier: new ResourceCopier(source, output),
     fieldTree: new FieldTree(output),
     editedValues: new Map(
-      formValues.map(({ fieldName, value }) => [fieldName, value]),
+      formValues
+        .filter(({ sourcePath }) => sourcePath === storedPdf.path)
+        .map(({ fieldName, value }) => [fieldName, value]),
     ),
   };
 }
