@@ -1,8 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { clampValue } from '@/utils/clampValue';
 import { encodeJpeg } from '../render/images';
 import { yieldToEventLoop } from '../scheduling';
-import { findHighestPassing } from './findHighestPassing';
-import { MAX_QUALITY, MIN_QUALITY } from './fitSettings';
+import { computeLogScale, MAX_QUALITY, MIN_QUALITY } from './fitSettings';
+
+/** A photo's bytes follow about this power of the quantisation scale. */
+const TYPICAL_EXPONENT = -0.55;
+/** One at the highest quality, then at most 7 iterations. */
+const MAX_ENCODE_COUNT = 8;
 
 export interface FittedJpeg {
   bytes: Uint8Array;
@@ -12,27 +17,58 @@ export interface FittedJpeg {
   fitted: boolean;
 }
 
-/** Encodes `image`, at its own pixel size, with the highest quality that fits `maxBytes`. */
+/** Follows the power curve through the first two of `encodes`, which are the most recent. */
+function predictBytes(encodes: FittedJpeg[], quality: number): number {
+  const [last, previous] = encodes;
+  const lastScale = computeLogScale(last.quality);
+  const exponent = previous
+    ? Math.log(previous.bytes.length / last.bytes.length) /
+      (computeLogScale(previous.quality) - lastScale)
+    : TYPICAL_EXPONENT;
+  return (
+    last.bytes.length *
+    Math.exp(exponent * (computeLogScale(quality) - lastScale))
+  );
+}
+
+/**
+ * Encodes `image`, at its own pixel size, with the highest quality that fits
+ * `maxBytes`. Predictions only choose what to encode; real encodes decide.
+ */
 export async function fitJpeg(
   image: SkImage,
   maxBytes: number | null,
   signal?: AbortSignal,
 ): Promise<FittedJpeg> {
-  async function encodeAtQuality(quality: number): Promise<FittedJpeg> {
-    await yieldToEventLoop(signal);
-    const bytes = encodeJpeg(image, quality);
-    return { bytes, quality, fitted: bytes.length <= (maxBytes ?? Infinity) };
+  const limitBytes = maxBytes ?? Infinity;
+  const encodes: FittedJpeg[] = [];
+  // The qualities that no encode has decided yet.
+  let [low, high] = [MIN_QUALITY, MAX_QUALITY];
+
+  function selectQuality(): number {
+    if (encodes.length === 0) {
+      return high;
+    }
+    let quality = high;
+    while (quality > low && predictBytes(encodes, quality) > limitBytes) {
+      quality--;
+    }
+    // Either outcome must leave a range that bisection could finish.
+    const maxRange = 2 ** (MAX_ENCODE_COUNT - encodes.length - 1) - 1;
+    return clampValue(quality, high - maxRange, low + maxRange);
   }
 
-  let result = await encodeAtQuality(MAX_QUALITY);
-  if (!result.fitted) {
-    await findHighestPassing(MIN_QUALITY, MAX_QUALITY - 1, async quality => {
-      const candidate = await encodeAtQuality(quality);
-      if (candidate.fitted || !result.fitted) {
-        result = candidate;
-      }
-      return candidate.fitted;
-    });
+  while (low <= high) {
+    const quality = selectQuality();
+    await yieldToEventLoop(signal);
+    const bytes = encodeJpeg(image, quality);
+    const fitted = bytes.length <= limitBytes;
+    encodes.unshift({ bytes, quality, fitted });
+    if (fitted) {
+      low = quality + 1;
+    } else {
+      high = quality - 1;
+    }
   }
-  return result;
+  return encodes.find(encode => encode.fitted) ?? encodes[0];
 }

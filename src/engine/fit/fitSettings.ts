@@ -14,3 +14,8 @@ export const SMALLEST_SETTINGS: FitSettings = {
   dpi: 100,
   quality: MIN_QUALITY,
 };
+
+/** Returns the logarithm of the percentage by which libjpeg scales its quantisation tables. */
+export function computeLogScale(quality: number): number {
+  return Math.log(quality < 50 ? 5000 / quality : 200 - 2 * quality);
+}
