@@ -56,14 +56,18 @@ export class FakePdfEngine implements PdfEngine {
     this.content = { title: 'document.pdf', pages, copiedPages };
   }
 
-  async estimatePage(page: Page, settings: FitSettings) {
-    this.recordCall('estimate', page, settings);
+  async estimatePage(page: Page, dpi: number) {
     const fakePage = this.getFakePage(page);
-    const qualityExponent =
-      fakePage.qualityExponent * fakePage.estimateSlopeFactor;
-    return (
-      fakePage.estimateFactor *
-      computeImageBytes({ ...fakePage, qualityExponent }, settings)
+    const estimatedPage = {
+      ...fakePage,
+      imageBytes: fakePage.imageBytes * fakePage.estimateFactor,
+      qualityExponent: fakePage.qualityExponent * fakePage.estimateSlopeFactor,
+    };
+    return new Map(
+      [30, 95].map(quality => {
+        this.recordCall('estimate', page, { dpi, quality });
+        return [quality, computeImageBytes(estimatedPage, { dpi, quality })];
+      }),
     );
   }
 

@@ -1,11 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { ExportOptions } from '@/types/export';
+import type { PageSize } from '@/types/export';
 import type { Size } from '@/types/geometry';
 import type { Page } from '@/types/page';
 import type { PdfState } from '@/types/project';
 import { encodeGroup4 } from '../bilevel/encodeGroup4';
 import type { EngineContext } from '../context';
 import type { FitSettings } from '../fit/fitSettings';
+import type { QualityCurve } from '../fit/pdfEngine';
 import { listSourcePages } from '../project/pages';
 import { drawPage } from '../render/drawPage';
 import { consumeImage, drawToImage, encodeJpeg } from '../render/images';
@@ -22,7 +23,7 @@ import {
 } from '../render/pageResources';
 import { renderBilevelPage, renderPage } from '../render/renderPage';
 import { setJpegDensity } from './jpegHeader';
-import { clipToSample, estimateJpegBytes, extractSample } from './pageSample';
+import { clipToSample, estimateFromSample } from './pageSample';
 
 /** Longer paper gets the pixels of this length, which bounds a page's bitmap at 64 MB. */
 const MAX_PAPER_LENGTH_PT = 20 * POINTS_PER_INCH;
@@ -39,7 +40,6 @@ interface OpenPage {
   pixelSize: Size;
   resources: PageResources;
   image?: SkImage;
-  sample?: SkImage;
 }
 
 function computeEffectiveDpi({ width, height }: Size, dpi: number): number {
@@ -53,7 +53,7 @@ export class PageEncoder {
   constructor(
     private readonly context: EngineContext,
     private readonly pdfState: PdfState,
-    private readonly pageSize: ExportOptions['pageSize'],
+    private readonly pageSize: PageSize,
   ) {}
 
   async encodeJpeg(
@@ -75,18 +75,24 @@ export class PageEncoder {
     return { bytes, pixelSize };
   }
 
-  async estimateJpegBytes(
-    page: Page,
-    { dpi, quality }: FitSettings,
-  ): Promise<number> {
+  async estimateJpegBytes(page: Page, dpi: number): Promise<QualityCurve> {
     const current = await this.openPage(page, dpi);
-    current.sample ??= this.createSample(current);
-    return estimateJpegBytes(current.sample, current.pixelSize, quality);
+    const { layout, resources, pixelSize } = current;
+    const { skia } = this.context;
+    // Clean B/W needs the whole page to estimate the paper's brightness.
+    if (listSourcePages([page]).some(({ filter }) => filter === 'bw')) {
+      return estimateFromSample(skia, this.getImage(current));
+    }
+    const partialImage = drawToImage(skia, pixelSize, canvas => {
+      clipToSample(skia, canvas, pixelSize);
+      drawPage(skia, canvas, layout, resources, pixelSize);
+    });
+    return consumeImage(partialImage, image => estimateFromSample(skia, image));
   }
 
   closePage(): void {
     if (this.current) {
-      this.disposeImages(this.current);
+      this.current.image?.dispose();
       disposePageResources(this.current.resources);
       this.current = null;
     }
@@ -109,7 +115,7 @@ export class PageEncoder {
     );
     let resources: PageResources;
     if (current?.page === page && !hasPdfSource) {
-      this.disposeImages(current);
+      current.image?.dispose();
       resources = current.resources;
     } else {
       this.closePage();
@@ -128,24 +134,5 @@ export class PageEncoder {
       pixelSize,
     );
     return current.image;
-  }
-
-  private createSample(current: OpenPage): SkImage {
-    const { skia } = this.context;
-    const { page, layout, resources, pixelSize } = current;
-    // Clean B/W needs the whole page to estimate the paper's brightness.
-    if (listSourcePages([page]).some(({ filter }) => filter === 'bw')) {
-      return extractSample(skia, this.getImage(current));
-    }
-    const partialImage = drawToImage(skia, pixelSize, canvas => {
-      clipToSample(skia, canvas, pixelSize);
-      drawPage(skia, canvas, layout, resources, pixelSize);
-    });
-    return consumeImage(partialImage, image => extractSample(skia, image));
-  }
-
-  private disposeImages({ image, sample }: OpenPage): void {
-    image?.dispose();
-    sample?.dispose();
   }
 }

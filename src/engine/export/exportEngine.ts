@@ -4,8 +4,8 @@ import type { Page, SourcePage } from '@/types/page';
 import type { Project } from '@/types/project';
 import { createId } from '@/utils/createId';
 import type { EngineContext } from '../context';
-import type { FitSettings } from '../fit/fitSettings';
-import type { PdfEngine } from '../fit/pdfEngine';
+import { MIN_QUALITY, type FitSettings } from '../fit/fitSettings';
+import type { PdfEngine, QualityCurve } from '../fit/pdfEngine';
 import { isCopyablePage } from '../pdf/copyPdfPages';
 import { isBilevelPage } from '../render/renderPage';
 import { yieldToEventLoop } from '../scheduling';
@@ -54,25 +54,22 @@ export function createExportEngine(
   // Candidates wait on disk, so memory does not grow with the page count.
   const imageDirectory = resolveCachePath(fileSystem, `encoded/${createId()}`);
   const images = new Map<string, StoredImage>();
-  const estimates = new Map<string, number>();
+  const estimates = new Map<string, QualityCurve>();
 
   function isGroup4Page(page: Page): boolean {
     return isPdf && isBilevelPage(page);
-  }
-
-  function getCacheKey(page: Page, { dpi, quality }: FitSettings): string {
-    return `${page.id}-${dpi}-${isGroup4Page(page) ? 'group4' : quality}`;
   }
 
   async function storeImage(
     page: Page,
     settings: FitSettings,
   ): Promise<StoredImage> {
-    const key = getCacheKey(page, settings);
+    const encoding = isGroup4Page(page) ? 'group4' : 'jpeg';
+    const variant = encoding === 'jpeg' ? settings.quality : encoding;
+    const key = `${page.id}-${settings.dpi}-${variant}`;
     let image = images.get(key);
     if (!image) {
       await yieldToEventLoop(signal);
-      const encoding = isGroup4Page(page) ? 'group4' : 'jpeg';
       const { bytes, pixelSize } =
         encoding === 'group4'
           ? await encoder.encodeGroup4(page, settings.dpi)
@@ -93,22 +90,20 @@ export function createExportEngine(
     return (await storeImage(page, settings)).byteCount;
   }
 
-  async function estimatePage(
-    page: Page,
-    settings: FitSettings,
-  ): Promise<number> {
+  async function estimatePage(page: Page, dpi: number): Promise<QualityCurve> {
     if (isGroup4Page(page)) {
-      return measurePage(page, settings);
+      const bytes = await measurePage(page, { dpi, quality: MIN_QUALITY });
+      return new Map([[MIN_QUALITY, bytes]]);
     }
-    const key = getCacheKey(page, settings);
-    let bytes = estimates.get(key);
-    if (bytes === undefined) {
+    const key = `${page.id}-${dpi}`;
+    let curve = estimates.get(key);
+    if (!curve) {
       await yieldToEventLoop(signal);
-      bytes = await encoder.estimateJpegBytes(page, settings);
-      estimates.set(key, bytes);
+      curve = await encoder.estimateJpegBytes(page, dpi);
+      estimates.set(key, curve);
       reportStep(page, 'estimate');
     }
-    return bytes;
+    return curve;
   }
 
   return {

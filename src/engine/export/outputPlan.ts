@@ -2,7 +2,11 @@ import type { FileSystem } from '@/services/fileSystem';
 import type { ExportOptions } from '@/types/export';
 import type { Page } from '@/types/page';
 import type { Project } from '@/types/project';
-import { createFileName, createPartFileName } from '@/utils/fileName';
+import {
+  createFileName,
+  createPageFileName,
+  createPartFileName,
+} from '@/utils/fileName';
 import { findFitSettings } from '../fit/findFitSettings';
 import { fitPdf } from '../fit/fitPdf';
 import {
@@ -86,19 +90,15 @@ export async function planFiles(
   { name: projectName, pages }: Project,
   { fileName, format, maxBytes, splitOutput }: ExportOptions,
 ): Promise<PlannedFile[]> {
-  function createName(suffix?: string): string {
-    return createFileName(fileName, projectName, format, suffix);
-  }
-
   if (format === 'jpg') {
     return pages.map((page, index) => ({
-      name: createName(`_p${String(index + 1).padStart(2, '0')}`),
+      name: createPageFileName(fileName, projectName, index + 1),
       buildFile: () => buildJpgFile(engine, fileSystem, page, maxBytes),
     }));
   }
 
   const content = {
-    title: createName(),
+    title: createFileName(fileName, projectName, format),
     pages,
     copiedPages: engine.copyablePages,
   };

@@ -1,21 +1,12 @@
 import type { Page } from '@/types/page';
-import { MAX_QUALITY, MIN_QUALITY, type FitSettings } from './fitSettings';
-import type { PdfEngine } from './pdfEngine';
+import { computeLogScale, type FitSettings } from './fitSettings';
+import type { PdfEngine, QualityCurve } from './pdfEngine';
 
-const SAMPLE_QUALITIES = [MIN_QUALITY, 55, 80, MAX_QUALITY];
 /** Bytes grow with about this power of the dpi. */
 const DPI_EXPONENT = 1.5;
 // Typical relative errors of an estimate.
-const SAME_DPI_ERROR = 0.025;
+const SAME_DPI_ERROR = 0.02;
 const OTHER_DPI_ERROR = 0.06;
-
-/** Positive values by JPEG quality. */
-type QualityCurve = Map<number, number>;
-
-/** Returns the logarithm of the percentage by which libjpeg scales its quantisation tables. */
-function computeLogScale(quality: number): number {
-  return Math.log(quality < 50 ? 5000 / quality : 200 - 2 * quality);
-}
 
 /** JPEG size is close to a power of the quantisation scale. The curve is constant beyond its ends. */
 function interpolateCurve(curve: QualityCurve, quality: number): number {
@@ -45,12 +36,7 @@ export class SizeModel {
   ) {}
 
   async addSample(dpi: number): Promise<void> {
-    const curve: QualityCurve = new Map();
-    for (const quality of SAMPLE_QUALITIES) {
-      const bytes = await this.engine.estimatePage(this.page, { dpi, quality });
-      curve.set(quality, bytes);
-    }
-    this.sampled.set(dpi, curve);
+    this.sampled.set(dpi, await this.engine.estimatePage(this.page, dpi));
     this.predictionCache.clear();
   }
 

@@ -1,6 +1,9 @@
 import type { Page, SourcePage } from '@/types/page';
 import type { FitSettings } from './fitSettings';
 
+/** Positive values by JPEG quality. */
+export type QualityCurve = Map<number, number>;
+
 export interface PdfContent {
   title: string;
   /** In output order. */
@@ -24,8 +27,8 @@ export interface PdfDraft {
  * free. One page is decoded at a time: a call for another page costs a decode.
  */
 export interface PdfEngine<Draft extends PdfDraft = PdfDraft> {
-  /** Returns the approximate bytes of the page's image, from a small sample. */
-  estimatePage(page: Page, settings: FitSettings): Promise<number>;
+  /** Returns the approximate bytes of the page's image at a few qualities, from a small sample. */
+  estimatePage(page: Page, dpi: number): Promise<QualityCurve>;
   /** Encodes the whole page and returns the exact bytes of its image. */
   measurePage(page: Page, settings: FitSettings): Promise<number>;
   createDraft(content: PdfContent): Promise<Draft>;
