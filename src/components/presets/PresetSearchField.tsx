@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   icon: {
     flexDirection: 'row',
     alignItems: 'center',
+    pointerEvents: 'none',
     paddingHorizontal: spacing.lg,
   },
   input: {
