@@ -1,13 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { exceedsMaxLength, type FieldValue } from '@/engine/pdf/form/formField';
 import { getFieldValue, setFieldValue } from '@/engine/pdf/form/formValues';
 import type { ProjectField } from '@/engine/pdf/form/listFormFields';
 import type { Project } from '@/types/project';
+import { useAutosave } from './useAutosave';
 import { useUpdateProject } from './useProject';
-
-/** Saving on every keystroke would rewrite the project and render the Editor underneath. */
-const SAVE_DELAY_MS = 400;
 
 interface FormDraft {
   getValue(field: ProjectField): FieldValue;
@@ -35,12 +33,7 @@ export function useFormDraft(project: Project): FormDraft {
     }
   }
 
-  const saveLatestDraft = useEffectEvent(saveDraft);
-  useEffect(() => {
-    const timer = setTimeout(() => saveLatestDraft(), SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [edits]);
-  useEffect(() => () => saveLatestDraft(), []);
+  useAutosave(edits, saveDraft);
 
   return {
     getValue: field => edits.get(field) ?? getFieldValue(initialValues, field),

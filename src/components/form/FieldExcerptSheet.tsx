@@ -75,8 +75,7 @@ const styles = StyleSheet.create({
   content: { padding: spacing.lg },
   highlight: {
     position: 'absolute',
-    outlineWidth: 2,
-    outlineStyle: 'solid',
-    outlineColor: pageColors.handle,
+    borderWidth: 2,
+    borderColor: pageColors.handle,
   },
 });

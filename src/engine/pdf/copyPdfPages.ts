@@ -9,7 +9,7 @@ import { listPdfSources } from '../project/pdfSources';
 import { computePageLayout } from '../render/pageLayout';
 import { createCopyContext } from './copy/copyContext';
 import { copyPage } from './copy/copyPage';
-import { createPeriodicYield } from './periodicYield';
+import { createPeriodicYield } from './copy/periodicYield';
 
 export interface CopyOptions {
   pageSize: PageSize;

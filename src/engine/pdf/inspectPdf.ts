@@ -1,13 +1,15 @@
-import { PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { PDFDict, PDFName } from '@cantoo/pdf-lib';
 import type { PdfInfo } from '@/services/pdfRasterizer';
 import { resolveDataPath } from '@/storage/paths';
 import type { Size } from '@/types/geometry';
 import type { PdfSource } from '@/types/project';
 import { AppError } from '@/utils/errors';
 import type { EngineContext } from '../context';
-import { MAX_PAGE_COUNT } from '../project/pages';
-import { createCopyContext } from './copy/copyContext';
-import { copyPage } from './copy/copyPage';
+import {
+  assertCopyable,
+  assertSamePages,
+  assertSeparateContent,
+} from './copy/copyChecks';
 import { decodeLatin1, getDict, getEntry, getName } from './objects';
 import {
   loadParsedPdf,
@@ -15,9 +17,8 @@ import {
   type ParsedPdf,
   type StoredPdf,
 } from './parse/loadParsedPdf';
-import type { ParsedPage } from './parse/parsePage';
+import type { ParsedPage } from './parse/parsePages';
 import { isDynamicXfa } from './parse/xfa';
-import { createPeriodicYield } from './periodicYield';
 
 type PdfInspection = PdfInfo &
   Pick<PdfSource, 'isParseable' | 'isSigned' | 'formPageIndexes'>;
@@ -28,8 +29,6 @@ const MAX_ENCRYPTED_PARSE_BYTES = 5_000_000;
 const FILE_END_BYTES = 256_000;
 const ENCRYPT_ENTRY = /\/Encrypt\s*(?:\d+\s+\d+\s+R|<<)/;
 const SIGNATURE_ENTRY = /\/ByteRange\s*\[/;
-/** A rasteriser may round a page's size to whole points. */
-const ASPECT_RATIO_TOLERANCE = 0.03;
 
 async function readFileEnds(
   { fileSystem }: EngineContext,
@@ -67,52 +66,9 @@ function hasSignedField({ catalog }: ParsedPdf): boolean {
     );
 }
 
-/** pdf-lib and the rasteriser repair a damaged file differently, and the applicant sees the latter. */
-function assertSamePages({ pages }: ParsedPdf, { pageSizes }: PdfInfo): void {
-  if (pages.length !== pageSizes.length) {
-    throw new Error(
-      `Parsed ${pages.length} pages, but pageSizes has ${pageSizes.length}`,
-    );
-  }
-  pageSizes.forEach((size, pageIndex) => {
-    const parsedSize = pages[pageIndex].size;
-    const ratio = size
-      ? (size.width * parsedSize.height) / (size.height * parsedSize.width)
-      : 1;
-    if (!(Math.abs(ratio - 1) <= ASPECT_RATIO_TOLERANCE)) {
-      throw new Error(
-        `The aspect ratios of pageIndex ${pageIndex} differ by a factor of ${ratio}`,
-      );
-    }
-  });
-}
-
 /** A rasteriser shows such a page as blank instead of failing. */
 function isContentMissing({ dict }: ParsedPage): boolean {
   return dict.has(PDFName.Contents) && getEntry(dict, 'Contents') === undefined;
-}
-
-/** Copies the pages once, so that an export does not fail on content that cannot be scanned. */
-async function assertCopyable(
-  context: EngineContext,
-  source: StoredPdf,
-  pages: ParsedPage[],
-): Promise<void> {
-  const copyContext = await createCopyContext(
-    context,
-    source,
-    await PDFDocument.create(),
-    [],
-  );
-  const yieldPeriodically = createPeriodicYield();
-  for (const page of pages.slice(0, MAX_PAGE_COUNT)) {
-    await yieldPeriodically();
-    await copyPage(copyContext, page, {
-      sizePt: page.size,
-      rotation: 0,
-      flattenForm: false,
-    });
-  }
 }
 
 async function inspectParsedPdf(
@@ -125,6 +81,7 @@ async function inspectParsedPdf(
     throw new AppError('xfa-form', `${source.path} is a dynamic XFA form`);
   }
   assertSamePages(pdf, info);
+  assertSeparateContent(pdf);
   const pageSizes = pdf.pages.map((page, pageIndex): Size | null =>
     info.pageSizes[pageIndex] && !isContentMissing(page) ? page.size : null,
   );

@@ -106,6 +106,24 @@ test('skips a page that cannot be loaded', async () => {
   ).toEqual([0, 2]);
 });
 
+test('keeps the other pages of a damaged file copyable', async () => {
+  const { source } = await importBytes(await createDamagedPagePdf());
+
+  expect(source.isParseable).toBe(true);
+});
+
+test('rasterises pages that are crops of one sheet', async () => {
+  const document = await createTextDocument(['Top half', '']);
+  const [top, bottom] = document.getPages();
+  bottom.node.set(PDFName.Contents, top.node.Contents());
+  top.setCropBox(0, 200, 300, 200);
+  bottom.setCropBox(0, 0, 300, 200);
+
+  const { source } = await importBytes(await document.save());
+
+  expect(source.isParseable).toBe(false);
+});
+
 test('skips a page whose content is missing', async () => {
   const document = await createTextDocument(['One', 'Two']);
   document.getPage(0).node.set(PDFName.Contents, PDFRef.of(999));

@@ -25,7 +25,7 @@ import { createWidgetAppearance } from '../appearance/widgetAppearance';
 import { getStreams } from '../objects';
 import { analyzeContent } from '../parse/analyzeContent';
 import { findAppearance } from '../parse/annotations';
-import type { ParsedPage } from '../parse/parsePage';
+import type { ParsedPage } from '../parse/parsePages';
 import { copyAnnotation, isCopyableAnnotation } from './copyAnnotation';
 import type { CopyContext } from './copyContext';
 import { addResource } from './outputEntries';
@@ -50,7 +50,7 @@ interface AnnotationCopies {
   flattened: FlattenedAppearance[];
 }
 
-const PAGE_KEYS = parseKeyList('Type Group');
+const PAGE_KEYS = parseKeyList('Group');
 const CONTENT_STREAM_KEYS = parseKeyList('Filter DecodeParms');
 const IDENTITY_OPERATION = formatTransform(createScale(1, 1));
 
@@ -166,6 +166,7 @@ export async function copyPage(
     .map(appearance => drawAppearance(resources, appearance))
     .join('');
   const entries = context.obj({
+    Type: 'Page',
     MediaBox: convertToPdfRect(mediaBox),
     Rotate: totalRotation || undefined,
     Resources: copier.registerOnce(resources.toString(), () => resources),

@@ -11,7 +11,7 @@ import {
   listAncestors,
   listItems,
 } from '../objects';
-import type { ParsedPage } from '../parse/parsePage';
+import type { ParsedPage } from '../parse/parsePages';
 import {
   hasFlag,
   type FieldOption,

@@ -1,7 +1,6 @@
 import {
   PDFDict,
   PDFName,
-  PDFPageLeaf,
   PDFRawStream,
   type PDFObject,
 } from '@cantoo/pdf-lib';
@@ -57,7 +56,7 @@ function listContentStreams(owner: ContentOwner): PDFRawStream[] {
   if (owner instanceof PDFRawStream) {
     return [owner];
   }
-  if (owner instanceof PDFPageLeaf) {
+  if (!hasNestedContent(owner)) {
     return getStreams(owner, 'Contents');
   }
   return (getDict(owner, 'CharProcs')?.values() ?? [])

@@ -6,7 +6,7 @@ import type { EngineContext } from '../../context';
 import type { Widget } from '../form/formField';
 import { parseWidgets } from '../form/parseWidgets';
 import { getDict } from '../objects';
-import { parsePage, type ParsedPage } from './parsePage';
+import { parsePages, type ParsedPage } from './parsePages';
 import { repairDecryptedStrings } from './repairDecryptedStrings';
 
 export const MAX_PARSE_BYTES = 25_000_000;
@@ -35,16 +35,15 @@ async function parsePdf(
   bytes: Uint8Array,
   password: string,
 ): Promise<ParsedPdf> {
-  const document = await PDFDocument.load(bytes, {
+  const { catalog, context } = await PDFDocument.load(bytes, {
     password,
     updateMetadata: false,
     parseSpeed: OBJECTS_PER_TICK,
   });
-  const { catalog, context } = document;
   if (context.isDecrypted) {
     await repairDecryptedStrings(context);
   }
-  const pages = document.getPages().map(page => parsePage(catalog, page.node));
+  const pages = parsePages(catalog);
   return {
     catalog,
     acroForm: getDict(catalog, 'AcroForm'),

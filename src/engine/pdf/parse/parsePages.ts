@@ -1,9 +1,9 @@
-import type { PDFDict } from '@cantoo/pdf-lib';
+import { PDFArray, PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 import type { Rect, Size } from '@/types/geometry';
 import { convertSizeToRect } from '../../geometry/shapes';
 import { PAPER_SIZES_PT } from '../../render/pageLayout';
 import { getRect, intersectRects, rotateSize } from '../coordinates';
-import { getNumber, inheritEntries } from '../objects';
+import { getEntry, getNumber, inheritEntries } from '../objects';
 import { listVisibleAnnotations, type ParsedAnnotation } from './annotations';
 
 export interface ParsedPage {
@@ -22,7 +22,7 @@ export interface ParsedPage {
 const INHERITED_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
 const DEFAULT_MEDIA_BOX = convertSizeToRect(PAPER_SIZES_PT.Letter);
 
-export function parsePage(catalog: PDFDict, pageNode: PDFDict): ParsedPage {
+function parsePage(catalog: PDFDict, pageNode: PDFDict): ParsedPage {
   const dict = inheritEntries(pageNode, INHERITED_KEYS);
   const mediaBox = getRect(dict, 'MediaBox') ?? DEFAULT_MEDIA_BOX;
   const cropBox =
@@ -40,4 +40,26 @@ export function parsePage(catalog: PDFDict, pageNode: PDFDict): ParsedPage {
     ),
     annotations: listVisibleAnnotations(catalog, dict, cropBox),
   };
+}
+
+/** A missing page object becomes an empty page, so later pages keep the rasteriser's indexes. */
+export function parsePages(catalog: PDFDict): ParsedPage[] {
+  const visitedNodes = new Set<PDFDict>();
+
+  function parseNode(object: PDFObject | undefined): ParsedPage[] {
+    const node = object instanceof PDFDict ? object : catalog.context.obj({});
+    const children = getEntry(node, 'Kids');
+    if (!(children instanceof PDFArray)) {
+      return [parsePage(catalog, node)];
+    }
+    if (visitedNodes.has(node)) {
+      throw new SyntaxError('The page tree contains one of its nodes twice');
+    }
+    visitedNodes.add(node);
+    return children
+      .asArray()
+      .flatMap(child => parseNode(catalog.context.lookup(child)));
+  }
+
+  return parseNode(getEntry(catalog, 'Pages'));
 }

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../scheduling';
+import { yieldToEventLoop } from '../../scheduling';
 
 const YIELD_INTERVAL_MS = 50;
 
