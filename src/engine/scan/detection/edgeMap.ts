@@ -4,11 +4,11 @@ import { computeGradients, SOBEL_GAIN } from './gradients';
 import { computeDirection } from './line';
 
 /** In levels of 255. White paper on a white desk differs by little more. */
-const MIN_STEP = 2;
+const MIN_CONTRAST = 2;
 /** The strength of the faintest edge: continuity counts, whatever the contrast. */
 const BASE_STRENGTH = 0.3;
-/** The step that earns half of the remaining strength, so no one edge dominates. */
-const HALF_STRENGTH_STEP = 20;
+/** The contrast that earns half of the remaining strength, so no one edge dominates. */
+const HALF_STRENGTH_CONTRAST = 20;
 
 // A straight edge has a similar gradient a few pixels along it in both
 // directions. Noise and fine texture do not.
@@ -19,15 +19,18 @@ const MIN_NEIGHBOR_RATIO = 0.4;
 export interface EdgeMap extends Size {
   /** The pixel index of every edge pixel. */
   indexes: number[];
+  /** The contrast of an edge pixel, in levels of 255. */
+  contrasts: Float32Array;
   /** Up to 1 on an edge pixel, and 0 elsewhere. */
   strengths: Float32Array;
   /** On an edge pixel, the direction of the brighter side in whole degrees. */
   directions: Uint16Array;
 }
 
-function computeStrength(step: number): number {
+function computeStrength(contrast: number): number {
   return (
-    BASE_STRENGTH + ((1 - BASE_STRENGTH) * step) / (step + HALF_STRENGTH_STEP)
+    BASE_STRENGTH +
+    ((1 - BASE_STRENGTH) * contrast) / (contrast + HALF_STRENGTH_CONTRAST)
   );
 }
 
@@ -35,8 +38,9 @@ function computeStrength(step: number): number {
 export function computeEdgeMap(planes: ColorPlanes): EdgeMap {
   const { width, height } = planes;
   const { xValues, yValues, squaredMagnitudes } = computeGradients(planes);
-  const minSquaredMagnitude = (MIN_STEP * SOBEL_GAIN) ** 2;
+  const minSquaredMagnitude = (MIN_CONTRAST * SOBEL_GAIN) ** 2;
   const indexes: number[] = [];
+  const contrasts = new Float32Array(width * height);
   const strengths = new Float32Array(width * height);
   const directions = new Uint16Array(width * height);
 
@@ -73,12 +77,13 @@ export function computeEdgeMap(planes: ColorPlanes): EdgeMap {
             x * previousX + y * previousY > minProduct
       ) {
         indexes.push(index);
-        strengths[index] = computeStrength(magnitude / SOBEL_GAIN);
+        contrasts[index] = magnitude / SOBEL_GAIN;
+        strengths[index] = computeStrength(contrasts[index]);
         directions[index] = Math.round(
           computeDirection(previousX + x + nextX, previousY + y + nextY),
         );
       }
     }
   }
-  return { width, height, indexes, strengths, directions };
+  return { width, height, indexes, contrasts, strengths, directions };
 }

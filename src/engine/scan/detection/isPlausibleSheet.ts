@@ -18,19 +18,8 @@ const EVIDENCE_BY_BORDER_COUNT = [
 
 /** Degrees from a right angle in 3D. It allows for other lenses and cropped photos. */
 const MAX_CORNER_ERROR = 10;
-/** An edge continues past a corner when it covers most of the pixels there. */
-const MAX_OVERSHOOT = 0.6;
-/** Just under half, because the outermost pixels of the image have no gradient. */
-const MIN_COVERAGE_AT_BORDER = 0.4;
-
-/** Both neighbours continue past a fold, a shadow or a printed band. */
-function hasInteriorSide(sides: Side[]): boolean {
-  return sides.some(
-    (side, index) =>
-      Math.min(side.end.overshoot, sides[(index + 2) % 4].start.overshoot) >
-      MAX_OVERSHOOT,
-  );
-}
+/** Low, because lenses darken the border and its outermost pixels have no gradient. */
+const MIN_SUPPORT_AT_BORDER = 0.3;
 
 /** A sheet that leaves the image has edges that run up to the border. */
 function hasUnreachedBorder(sides: Side[]): boolean {
@@ -40,8 +29,7 @@ function hasUnreachedBorder(sides: Side[]): boolean {
     return (
       side.isBorder &&
       !(previous.isBorder && next.isBorder) &&
-      Math.max(previous.end.coverage, next.start.coverage) <
-        MIN_COVERAGE_AT_BORDER
+      Math.max(previous.end.support, next.start.support) < MIN_SUPPORT_AT_BORDER
     );
   });
 }
@@ -51,7 +39,7 @@ export function isPlausibleSheet(
   { corners, sides }: Candidate,
   size: Size,
 ): boolean {
-  if (hasInteriorSide(sides) || hasUnreachedBorder(sides)) {
+  if (hasUnreachedBorder(sides)) {
     return false;
   }
   const visibleSides = sides.filter(side => !side.isBorder);

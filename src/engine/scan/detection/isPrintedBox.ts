@@ -7,7 +7,7 @@ import {
 import type { ColorPlanes } from './colorPlanes';
 import { computeMedian } from './computeMedian';
 import { computeDirection } from './line';
-import { listSideLines } from './quad';
+import { computeOverhang, listSideLines } from './quad';
 
 /** Degrees. Software draws four sides this level; a hand-held camera does not. */
 const MAX_RENDERED_TILT = 0.3;
@@ -41,11 +41,10 @@ function sampleRegions(
   const surroundIndexes: number[] = [];
   for (let y = 1; y < height; y += SAMPLE_SPACING) {
     for (let x = 1; x < width; x += SAMPLE_SPACING) {
-      const point = transformPoint(toUnitSquare, { x, y });
-      const distance = Math.max(-point.x, -point.y, point.x - 1, point.y - 1);
-      if (distance < 0) {
+      const overhang = computeOverhang(transformPoint(toUnitSquare, { x, y }));
+      if (overhang < 0) {
         insideIndexes.push(y * width + x);
-      } else if (distance > SURROUND_GAP) {
+      } else if (overhang > SURROUND_GAP) {
         surroundIndexes.push(y * width + x);
       }
     }

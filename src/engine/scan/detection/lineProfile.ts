@@ -18,6 +18,8 @@ export interface LineProfile {
   edgeCounts: Float32Array;
   brighterLeftStrengths: Float32Array;
   brighterRightStrengths: Float32Array;
+  /** Positive where the right is brighter. */
+  signedContrasts: Float32Array;
 }
 
 function createEmptyProfile(
@@ -32,12 +34,18 @@ function createEmptyProfile(
     edgeCounts: new Float32Array(majorCount),
     brighterLeftStrengths: new Float32Array(majorCount),
     brighterRightStrengths: new Float32Array(majorCount),
+    signedContrasts: new Float32Array(majorCount),
   };
 }
 
 export function computeLineProfile(edgeMap: EdgeMap, line: Line): LineProfile {
   const profile = createEmptyProfile(line, edgeMap, false);
-  const { edgeCounts, brighterLeftStrengths, brighterRightStrengths } = profile;
+  const {
+    edgeCounts,
+    brighterLeftStrengths,
+    brighterRightStrengths,
+    signedContrasts,
+  } = profile;
   for (const { major, minor, pixelIndex } of traceLine(edgeMap, line)) {
     const direction = edgeMap.directions[pixelIndex];
     const isBrighterRight = line.isSteep
@@ -49,12 +57,15 @@ export function computeLineProfile(edgeMap: EdgeMap, line: Line): LineProfile {
     const distance = Math.abs(line.slope * major + line.intercept - minor);
     strengths[major] =
       edgeMap.strengths[pixelIndex] * (1 - DISTANCE_PENALTY * distance);
+    signedContrasts[major] =
+      edgeMap.contrasts[pixelIndex] * (isBrighterRight ? 1 : -1);
     edgeCounts[major] = 1;
   }
   for (let major = 1; major < edgeCounts.length; major++) {
     edgeCounts[major] += edgeCounts[major - 1];
     brighterLeftStrengths[major] += brighterLeftStrengths[major - 1];
     brighterRightStrengths[major] += brighterRightStrengths[major - 1];
+    signedContrasts[major] += signedContrasts[major - 1];
   }
   return profile;
 }

@@ -1,4 +1,5 @@
 import { clampValue } from '@/utils/clampValue';
+import type { Line } from './line';
 import type { LineProfile } from './lineProfile';
 
 /** In pixels. Shorter edges line up by chance. */
@@ -15,16 +16,19 @@ const DARKER_INSIDE_WEIGHT = 0.75;
 /** Charged per pixel, so a stretch without an edge lowers the score. */
 const LENGTH_PENALTY = 0.2;
 /** A sheet's side ends at its corner; a stripe or a desk's edge continues. */
-const OVERSHOOT_PENALTY = 0.7;
+const OVERSHOOT_PENALTY = 1;
 
-/** Fractions of `END_LENGTH` that have an edge, before and past a corner. */
+/** How much of the side's own edge is present near a corner, from 0 to 1. */
 interface SideEnd {
-  coverage: number;
+  /** Over the `END_LENGTH` pixels before the corner. */
+  support: number;
+  /** Over the `END_LENGTH` pixels past the corner. */
   overshoot: number;
 }
 
 /** A side of a clockwise quadrilateral, whose inside is on the right. */
 export interface Side {
+  line: Line;
   isBorder: boolean;
   length: number;
   /** The fraction of the length that has an edge. */
@@ -36,20 +40,34 @@ export interface Side {
   score: number;
 }
 
-/** `outward` is the sign of a step from the side past its corner at `position`. */
+/**
+ * Measures the end at `corner` of the side that starts at `oppositeCorner`.
+ * Contrast is relative to the side's own, so wood grain does not extend a page.
+ */
 function measureEnd(
-  edgeCounts: Float32Array,
-  position: number,
-  outward: number,
+  { edgeCounts, signedContrasts }: LineProfile,
+  corner: number,
+  oppositeCorner: number,
 ): SideEnd {
-  const lastIndex = edgeCounts.length - 1;
-  const getCount = (distance: number): number =>
-    edgeCounts[clampValue(position + outward * distance, 0, lastIndex)];
+  const outward = Math.sign(corner - oppositeCorner);
+  const sideContrast =
+    (signedContrasts[corner] - signedContrasts[oppositeCorner]) /
+    (edgeCounts[corner] - edgeCounts[oppositeCorner]);
+  if (!sideContrast) {
+    return { support: 0, overshoot: 0 };
+  }
+
+  function measureWindow(offset: number): number {
+    const lastIndex = edgeCounts.length - 1;
+    const from = clampValue(corner + outward * offset, 0, lastIndex);
+    const to = clampValue(from + outward * END_LENGTH, 0, lastIndex);
+    const edgeCount = outward * (edgeCounts[to] - edgeCounts[from]);
+    const contrast = outward * (signedContrasts[to] - signedContrasts[from]);
+    return clampValue(contrast / sideContrast, 0, edgeCount) / END_LENGTH;
+  }
   return {
-    coverage: Math.abs(getCount(0) - getCount(-END_LENGTH)) / END_LENGTH,
-    overshoot:
-      Math.abs(getCount(CORNER_BLUR + END_LENGTH) - getCount(CORNER_BLUR)) /
-      END_LENGTH,
+    support: measureWindow(-END_LENGTH),
+    overshoot: measureWindow(CORNER_BLUR),
   };
 }
 
@@ -79,11 +97,12 @@ export function measureSide(
   );
   const brighterInside = from < to ? right : left;
   const darkerInside = from < to ? left : right;
-  const start = measureEnd(edgeCounts, from, Math.sign(from - to));
-  const end = measureEnd(edgeCounts, to, Math.sign(to - from));
+  const start = measureEnd(profile, from, to);
+  const end = measureEnd(profile, to, from);
   const overshootCount = (start.overshoot + end.overshoot) * END_LENGTH;
   const stepLength = Math.hypot(1, line.slope);
   return {
+    line,
     isBorder,
     length: stepCount * stepLength,
     coverage,

@@ -49,3 +49,8 @@ export function orderFromTopLeft(quad: Quad): Quad {
   const startIndex = cosines.indexOf(Math.max(...cosines));
   return quad.map((_corner, index) => quad[(startIndex + index) % 4]) as Quad;
 }
+
+/** Returns how far `point` lies outside the unit square. It is negative inside. */
+export function computeOverhang({ x, y }: Point): number {
+  return Math.max(-x, -y, x - 1, y - 1);
+}

@@ -1,82 +1,60 @@
 import type { Size } from '@/types/geometry';
-import { computeDistance } from '../../geometry/shapes';
 import type { Candidate } from './findCandidates';
+import { isCertain, MIN_OUTLINE_COVERAGE } from './isCertain';
 import { isPlausibleSheet } from './isPlausibleSheet';
-import { computePolygonArea } from './quad';
+import type { Side } from './measureSide';
 
-/** Chance alignments in a photo without a sheet cover less of their outline. */
-const MIN_COVERAGE = 0.7;
-/** An outline that uses an image border has fewer sides as evidence. */
-const MIN_OPEN_COVERAGE = 0.8;
-/** An outline this complete needs no lead over other candidates. */
-const CERTAIN_COVERAGE = 0.85;
-/** A different outline with this share of the best score makes the result ambiguous. */
-const AMBIGUOUS_SCORE_RATIO = 0.8;
-/** The mean corner distance, relative to the sheet's size, that gives an IoU near 0.8. */
-const MAX_SAME_OUTLINE_DISTANCE = 0.12;
+// The depth of a dark band along one side, relative to the rest of the sheet.
+// A thinner one is the sheet's shadow; a deeper one is another object.
+const MIN_BAND_RATIO = 0.1;
+const MAX_BAND_RATIO = 0.6;
+/** The ends of a band are short and barely differ from a dark desk. */
+const MIN_BAND_COVERAGE = 0.2;
 
-function computeCoverage({ sides }: Candidate): number {
-  let coveredLength = 0;
-  let totalLength = 0;
-  for (const { length, coverage } of sides.filter(side => !side.isBorder)) {
-    coveredLength += coverage * length;
-    totalLength += length;
-  }
-  return coveredLength / totalLength;
-}
-
-function isSameOutline(best: Candidate, other: Candidate): boolean {
-  const distanceSum = other.corners.reduce(
-    (sum, corner) =>
-      sum +
-      Math.min(...best.corners.map(point => computeDistance(point, corner))),
-    0,
-  );
+function isExtendedAlongBand(side: Side, original: Side): boolean {
+  const addedLength = side.length - original.length;
+  const addedEdgeLength =
+    side.coverage * side.length - original.coverage * original.length;
   return (
-    distanceSum / 4 <=
-    MAX_SAME_OUTLINE_DISTANCE * Math.sqrt(computePolygonArea(best.corners))
+    addedLength >= MIN_BAND_RATIO * original.length &&
+    addedLength <= MAX_BAND_RATIO * original.length &&
+    addedEdgeLength >= MIN_BAND_COVERAGE * addedLength
   );
 }
 
-function isCertain(
-  best: Candidate,
-  candidates: Candidate[],
-  size: Size,
-): boolean {
-  function hasAlternative(predicate: (other: Candidate) => boolean): boolean {
-    return candidates.some(
-      other =>
-        predicate(other) &&
-        !isSameOutline(best, other) &&
-        isPlausibleSheet(other, size),
-    );
-  }
-
-  const coverage = computeCoverage(best);
-  const isOpen = best.sides.some(side => side.isBorder);
-  if (coverage < (isOpen ? MIN_OPEN_COVERAGE : MIN_COVERAGE)) {
-    return false;
-  }
-  // An open outline can be the desk or the keyboard under a card that is in full view.
-  if (
-    isOpen &&
-    hasAlternative(({ sides }) =>
-      sides.every(side => side.coverage >= MIN_COVERAGE),
-    )
-  ) {
-    return false;
-  }
+/** Returns whether `outer` is `inner` with one side moved outwards to a clear edge. */
+function isExtendedByBand(outer: Candidate, inner: Candidate): boolean {
+  const originals = outer.sides.map(({ line }) =>
+    inner.sides.find(side => side.line === line),
+  );
+  const movedIndex = originals.indexOf(undefined);
   return (
-    coverage >= CERTAIN_COVERAGE ||
-    !hasAlternative(({ score }) => score >= AMBIGUOUS_SCORE_RATIO * best.score)
+    movedIndex >= 0 &&
+    outer.sides.every((side, index) => {
+      const original = originals[index];
+      if (!original) {
+        return index === movedIndex && side.coverage >= MIN_OUTLINE_COVERAGE;
+      }
+      return (
+        index === (movedIndex + 2) % 4 || isExtendedAlongBand(side, original)
+      );
+    })
   );
 }
 
-/** Returns the first plausible sheet of the sorted `candidates`, or null when it is uncertain. */
+/** Returns the best plausible sheet of the sorted `candidates`, or null when it is uncertain. */
 export function selectCandidate(
   candidates: Candidate[],
   size: Size,
 ): Candidate | null {
   const best = candidates.find(candidate => isPlausibleSheet(candidate, size));
-  return best && isCertain(best, candidates, size) ? best : null;
+  if (!best) {
+    return null;
+  }
+  // The inner edge of a dark header or a magnetic stripe outscores the card's own side.
+  const sheet =
+    candidates.find(
+      other => isExtendedByBand(other, best) && isPlausibleSheet(other, size),
+    ) ?? best;
+  return isCertain(sheet, candidates, size) ? sheet : null;
 }
