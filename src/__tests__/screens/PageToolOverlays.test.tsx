@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { computeBounds } from '@/engine/geometry/shapes';
 import { i18n } from '@/i18n';
@@ -151,6 +156,17 @@ describe('Add', () => {
       );
     },
   );
+
+  test('Cancel asks before it discards typed text', async () => {
+    await pressButton('Text');
+    await userEvent.type(screen.getByLabelText('Name or other text'), 'Copy');
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name or other text')).toHaveDisplayValue(
+      'Copy',
+    );
+  });
 
   test("a date defaults to today in the region's format", async () => {
     await pressButton('Date');

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { PromptDialog } from '@/components/common/PromptDialog';
 
 const MAX_TEXT_LENGTH = 500;
@@ -17,6 +18,8 @@ export function TextDialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [error, setError] = useState<string>();
+  const [hasChanges, setHasChanges] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function submitText(typedText: string): void {
     const text = typedText.trim();
@@ -31,15 +34,31 @@ export function TextDialog({
   }
 
   return (
-    <PromptDialog
-      title={t('pageTool.add.kinds.text')}
-      label={t('pageTool.text.label')}
-      submitLabel={t('common.save')}
-      initialText={initialText}
-      error={error}
-      inputProps={{ multiline: true }}
-      onSubmit={submitText}
-      onClose={onClose}
-    />
+    <>
+      <PromptDialog
+        title={t('pageTool.add.kinds.text')}
+        label={t('pageTool.text.label')}
+        submitLabel={t('common.save')}
+        initialText={initialText}
+        error={error}
+        inputProps={{
+          multiline: true,
+          onChange: event =>
+            setHasChanges(event.nativeEvent.text.trim() !== initialText),
+        }}
+        onSubmit={submitText}
+        onClose={hasChanges ? () => setIsConfirming(true) : onClose}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('common.discardTitle')}
+          message={t('common.discardMessage')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={onClose}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   );
 }
