@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { createRectTransform, transformQuad } from '@/engine/geometry/matrix';
+import { computeBounds } from '@/engine/geometry/shapes';
+import type { Quad } from '@/types/geometry';
 import { decodeBitmap, type Bitmap } from '@test/bitmap';
 import { readPdfPages } from '@test/readPdf';
 import {
@@ -13,6 +16,13 @@ import {
 import { downloadExport } from './support/export';
 
 const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
+/** Fractions of letter-photo.jpg. */
+const LETTER_CORNERS: Quad = [
+  { x: 0.165, y: 0.203 },
+  { x: 0.718, y: 0.156 },
+  { x: 0.947, y: 0.78 },
+  { x: 0.19, y: 0.868 },
+];
 const GRID_SIZE = 40;
 const MIN_SIMILARITY = 0.85;
 
@@ -90,11 +100,15 @@ test('dragging the four handles onto the sheet flattens it', async ({
   page,
 }) => {
   await photographLetter(page);
-  const sheetCorners = await getHandlePositions(page);
   await getButton(page, 'Whole photo').click();
   await expect(page.getByText('The whole photo is kept')).toBeVisible();
+  const handles = await getHandlePositions(page);
+  const sheetCorners = transformQuad(
+    createRectTransform(computeBounds(handles)),
+    LETTER_CORNERS,
+  );
 
-  for (const [index, handle] of (await getHandlePositions(page)).entries()) {
+  for (const [index, handle] of handles.entries()) {
     await dragPointer(page, handle, sheetCorners[index]);
   }
   await getButton(page, 'Done').click();
