@@ -5,11 +5,16 @@ import type { Page } from '@/types/page';
 import type { PdfState } from '@/types/project';
 import { encodeGroup4 } from '../bilevel/encodeGroup4';
 import type { EngineContext } from '../context';
-import type { FitSettings } from '../fit/fitSettings';
+import { BEST_SETTINGS, type FitSettings } from '../fit/fitSettings';
 import type { QualityCurve } from '../fit/pdfEngine';
 import { listSourcePages } from '../project/pages';
 import { drawPage } from '../render/drawPage';
-import { consumeImage, drawToImage, encodeJpeg } from '../render/images';
+import {
+  consumeImage,
+  drawToImage,
+  encodeJpeg,
+  getImageSize,
+} from '../render/images';
 import {
   computePageLayout,
   computePixelSize,
@@ -35,15 +40,18 @@ export interface EncodedImage {
 
 interface OpenPage {
   page: Page;
-  dpi: number;
   layout: PageLayout;
-  pixelSize: Size;
   resources: PageResources;
-  image?: SkImage;
+  imagesByDpi: Map<number, SkImage>;
 }
 
-function computeEffectiveDpi({ width, height }: Size, dpi: number): number {
-  return dpi * Math.min(1, MAX_PAPER_LENGTH_PT / Math.max(width, height));
+function computeEffectiveDpi({ sizePt }: PageLayout, dpi: number): number {
+  const lengthPt = Math.max(sizePt.width, sizePt.height);
+  return dpi * Math.min(1, MAX_PAPER_LENGTH_PT / lengthPt);
+}
+
+function computeImageSize(layout: PageLayout, dpi: number): Size {
+  return computePixelSize(layout.sizePt, computeEffectiveDpi(layout, dpi));
 }
 
 /** Encodes pages, keeping only the latest one decoded and rendered. */
@@ -60,15 +68,16 @@ export class PageEncoder {
     page: Page,
     { dpi, quality }: FitSettings,
   ): Promise<EncodedImage> {
-    const current = await this.openPage(page, dpi);
-    const bytes = encodeJpeg(this.getImage(current), quality);
-    const effectiveDpi = computeEffectiveDpi(current.layout.sizePt, dpi);
-    setJpegDensity(bytes, Math.ceil(effectiveDpi));
-    return { bytes, pixelSize: current.pixelSize };
+    const current = await this.openPage(page);
+    const image = this.getImage(current, dpi);
+    const bytes = encodeJpeg(image, quality);
+    setJpegDensity(bytes, Math.ceil(computeEffectiveDpi(current.layout, dpi)));
+    return { bytes, pixelSize: getImageSize(image) };
   }
 
   async encodeGroup4(page: Page, dpi: number): Promise<EncodedImage> {
-    const { layout, resources, pixelSize } = await this.openPage(page, dpi);
+    const { layout, resources } = await this.openPage(page);
+    const pixelSize = computeImageSize(layout, dpi);
     const bytes = encodeGroup4(
       renderBilevelPage(this.context.skia, layout, resources, pixelSize),
     );
@@ -76,13 +85,14 @@ export class PageEncoder {
   }
 
   async estimateJpegBytes(page: Page, dpi: number): Promise<QualityCurve> {
-    const current = await this.openPage(page, dpi);
-    const { layout, resources, pixelSize } = current;
     const { skia } = this.context;
+    const current = await this.openPage(page);
     // Clean B/W needs the whole page to estimate the paper's brightness.
     if (listSourcePages([page]).some(({ filter }) => filter === 'bw')) {
-      return estimateFromSample(skia, this.getImage(current));
+      return estimateFromSample(skia, this.getImage(current, dpi));
     }
+    const { layout, resources } = current;
+    const pixelSize = computeImageSize(layout, dpi);
     const partialImage = drawToImage(skia, pixelSize, canvas => {
       clipToSample(skia, canvas, pixelSize);
       drawPage(skia, canvas, layout, resources, pixelSize);
@@ -92,47 +102,37 @@ export class PageEncoder {
 
   closePage(): void {
     if (this.current) {
-      this.current.image?.dispose();
+      this.current.imagesByDpi.forEach(image => image.dispose());
       disposePageResources(this.current.resources);
       this.current = null;
     }
   }
 
-  private async openPage(page: Page, dpi: number): Promise<OpenPage> {
-    const { context, pdfState, current } = this;
-    if (current?.page === page && current.dpi === dpi) {
-      return current;
-    }
-    const layout = computePageLayout(page, this.pageSize);
-    const { sizePt } = layout;
-    const pixelSize = computePixelSize(
-      sizePt,
-      computeEffectiveDpi(sizePt, dpi),
-    );
-    // A decoded photo serves every dpi; a PDF page is rasterised at each.
-    const hasPdfSource = listSourcePages([page]).some(
-      ({ sourceType }) => sourceType === 'pdf',
-    );
-    let resources: PageResources;
-    if (current?.page === page && !hasPdfSource) {
-      current.image?.dispose();
-      resources = current.resources;
-    } else {
+  private async openPage(page: Page): Promise<OpenPage> {
+    if (this.current?.page !== page) {
       this.closePage();
-      resources = await loadPageResources(context, pdfState, layout, pixelSize);
+      const layout = computePageLayout(page, this.pageSize);
+      // One decode, at the highest dpi, serves every dpi.
+      const resources = await loadPageResources(
+        this.context,
+        this.pdfState,
+        layout,
+        computeImageSize(layout, BEST_SETTINGS.dpi),
+      );
+      this.current = { page, layout, resources, imagesByDpi: new Map() };
     }
-    this.current = { page, dpi, layout, pixelSize, resources };
     return this.current;
   }
 
-  private getImage(current: OpenPage): SkImage {
-    const { layout, resources, pixelSize } = current;
-    current.image ??= renderPage(
-      this.context.skia,
-      layout,
-      resources,
-      pixelSize,
-    );
-    return current.image;
+  private getImage(
+    { layout, resources, imagesByDpi }: OpenPage,
+    dpi: number,
+  ): SkImage {
+    const pixelSize = computeImageSize(layout, dpi);
+    const image =
+      imagesByDpi.get(dpi) ??
+      renderPage(this.context.skia, layout, resources, pixelSize);
+    imagesByDpi.set(dpi, image);
+    return image;
   }
 }

@@ -53,14 +53,18 @@ async function fitDraft(
   return null;
 }
 
-/** Returns the draft in which a source stays copied only if that is no larger than its smallest JPEGs. */
+/**
+ * Returns the draft in which a source stays copied only if that is no larger
+ * than `maxCopyBytes` and than its smallest JPEGs.
+ */
 async function createCompactDraft<Draft extends PdfDraft>(
   engine: PdfEngine<Draft>,
   copyDraft: Draft,
+  maxCopyBytes: number,
 ): Promise<Draft> {
   const { content } = copyDraft;
 
-  async function isRasterSmaller(sourcePath: string): Promise<boolean> {
+  async function shouldRasterize(sourcePath: string): Promise<boolean> {
     const pages = content.copiedPages.filter(
       page => page.sourcePath === sourcePath,
     );
@@ -68,6 +72,9 @@ async function createCompactDraft<Draft extends PdfDraft>(
       pages.length === content.pages.length
         ? copyDraft
         : await engine.createDraft({ ...content, pages, copiedPages: pages });
+    if (copyBytes > maxCopyBytes) {
+      return true;
+    }
     return isDraftWithinLimit(
       engine,
       await engine.createDraft({ ...content, pages, copiedPages: [] }),
@@ -78,13 +85,30 @@ async function createCompactDraft<Draft extends PdfDraft>(
 
   let { copiedPages } = content;
   for (const sourcePath of new Set(copiedPages.map(page => page.sourcePath))) {
-    if (await isRasterSmaller(sourcePath)) {
+    if (await shouldRasterize(sourcePath)) {
       copiedPages = copiedPages.filter(page => page.sourcePath !== sourcePath);
     }
   }
   return copiedPages === content.copiedPages
     ? copyDraft
     : engine.createDraft({ ...content, copiedPages });
+}
+
+async function createSmallestDraft<Draft extends PdfDraft>(
+  engine: PdfEngine<Draft>,
+  copyDraft: Draft,
+): Promise<Draft> {
+  const draft = await createCompactDraft(engine, copyDraft, Infinity);
+  // Sources are compared one by one, so their joint copy can still be smaller.
+  const isCopySmallest =
+    draft === copyDraft ||
+    (await isDraftWithinLimit(
+      engine,
+      copyDraft,
+      SMALLEST_SETTINGS,
+      await draft.measureFile(SMALLEST_SETTINGS),
+    ));
+  return isCopySmallest ? copyDraft : draft;
 }
 
 /**
@@ -102,26 +126,23 @@ export async function fitPdf<Draft extends PdfDraft>(
     return { draft: copyDraft, settings: BEST_SETTINGS };
   }
   const copySettings = await fitDraft(engine, copyDraft, maxBytes);
-  const copyResult = {
-    draft: copyDraft,
-    settings: copySettings ?? SMALLEST_SETTINGS,
-  };
   if (copySettings?.dpi === BEST_SETTINGS.dpi) {
-    return copyResult;
+    return { draft: copyDraft, settings: copySettings };
   }
 
-  const draft = await createCompactDraft(engine, copyDraft);
-  if (draft === copyDraft) {
-    return copyResult;
-  }
+  // A copy over maxBytes needs no comparison: if its JPEGs fit, they are smaller.
+  const draft = await createCompactDraft(engine, copyDraft, maxBytes);
   const settings =
-    (await fitDraft(engine, draft, maxBytes)) ?? SMALLEST_SETTINGS;
-  const bytes = await draft.measureFile(settings);
-  // Sources are compared one by one, so their joint copy can still be smaller.
-  const isCopySmaller =
-    bytes > maxBytes &&
-    (await isDraftWithinLimit(engine, copyDraft, copyResult.settings, bytes));
-  return isCopySmaller ? copyResult : { draft, settings };
+    draft === copyDraft
+      ? copySettings
+      : await fitDraft(engine, draft, maxBytes);
+  if (settings) {
+    return { draft, settings };
+  }
+  return {
+    draft: await createSmallestDraft(engine, copyDraft),
+    settings: SMALLEST_SETTINGS,
+  };
 }
 
 /** Returns whether `fitPdf` would fit `content` at `minDpi` or better, without searching the quality. */
@@ -140,6 +161,6 @@ export async function canFitPdf(
   return (
     (content.copiedPages.length > 0 &&
       (await canFitDraft(copyDraft, BEST_SETTINGS.dpi))) ||
-    canFitDraft(await createCompactDraft(engine, copyDraft), minDpi)
+    canFitDraft(await createCompactDraft(engine, copyDraft, maxBytes), minDpi)
   );
 }

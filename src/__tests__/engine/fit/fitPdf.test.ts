@@ -67,6 +67,12 @@ test('rasterises only the source that is larger than its JPEGs when 200 dpi does
   expect(copiedSources).toEqual(['text']);
 });
 
+test('shrinks a source over maxBytes without a pass at 100 dpi', async () => {
+  const { engine } = await fitPages([SCAN, SCAN], 300_000);
+
+  expect(engine.countEncodes(100)).toEqual([0, 0]);
+});
+
 test('lowers the dpi of photos rather than rasterise a small source', async () => {
   expect(await fitPages([TEXT, PHOTO], 65_000)).toMatchObject({
     copiedSources: ['text'],
