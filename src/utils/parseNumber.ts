@@ -1,6 +1,6 @@
 export type NumberErrorCode = 'not-a-number' | 'ambiguous-separator';
 
-export type NumberParseResult =
+type NumberParseResult =
   | { isValid: true; value: number }
   | { isValid: false; errorCode: NumberErrorCode };
 
