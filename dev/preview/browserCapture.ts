@@ -4,7 +4,7 @@ import type { FileSystem } from '@/services/fileSystem';
 import type { CameraPermission, Permissions } from '@/services/permissions';
 import { AppError } from '@/utils/errors';
 import { createSampleCapture } from '../shared/sampleCapture';
-import { loadAssetBytes } from './loadAssetBytes';
+import { loadAssetBytes } from '../shared/loadAssetBytes';
 
 const unavailableScanner: DocumentScanner = {
   async scanPages() {

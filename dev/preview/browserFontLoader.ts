@@ -3,7 +3,7 @@ import NotoSansDevanagari from '@expo-google-fonts/noto-sans-devanagari/400Regul
 import NotoSansSC from '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
 import { BUNDLED_FONT_ASSETS } from '@/services/bundledFonts';
 import type { FontLoader } from '@/services/fontLoader';
-import { loadAssetBytes } from './loadAssetBytes';
+import { loadAssetBytes } from '../shared/loadAssetBytes';
 
 // CanvasKit has no system fonts, so the last three stand in for a phone's.
 const FONT_ASSETS = {

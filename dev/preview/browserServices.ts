@@ -11,7 +11,7 @@ import { browserFontLoader } from './browserFontLoader';
 import { createBrowserImageConverter } from './browserImageConverter';
 import { createBrowserPdfViewer } from './browserPdfViewer';
 import { pickBrowserFiles } from './browserPickers';
-import { loadAssetBytes } from './loadAssetBytes';
+import { loadAssetBytes } from '../shared/loadAssetBytes';
 
 let pdfiumPromise: Promise<PDFiumLibrary> | undefined;
 

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { Services } from '@/services';
 import { createDeviceServices } from '@/services/device';
 import { App } from '../../App';
-import { loadAssetBytes } from '../preview/loadAssetBytes';
+import { loadAssetBytes } from '../shared/loadAssetBytes';
 import { createSampleCapture } from '../shared/sampleCapture';
 
 const deviceServices = createDeviceServices();
