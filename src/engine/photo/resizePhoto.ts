@@ -8,6 +8,7 @@ import { createId } from '@/utils/createId';
 import { AppError } from '@/utils/errors';
 import { createFileName } from '@/utils/fileName';
 import { getDirectoryName } from '@/utils/filePath';
+import { setJpegDensity } from '../export/jpegHeader';
 import { fitJpeg } from '../fit/fitJpeg';
 import {
   convertPickedImage,
@@ -19,7 +20,6 @@ import { yieldToEventLoop } from '../scheduling';
 import { computeFrameRect, type CropFrame } from './cropFrame';
 import { cropImage } from './cropImage';
 import { padJpeg } from './padJpeg';
-import { setJpegDensity } from './setJpegDensity';
 
 const MIN_PHOTO_DIMENSION = 100;
 const MAX_PHOTO_DIMENSION = 4000;
