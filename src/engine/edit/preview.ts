@@ -1,7 +1,5 @@
 import type {
   BlendMode,
-  FilterMode,
-  MipmapMode,
   SkCanvas,
   SkPicture,
 } from '@shopify/react-native-skia';
@@ -24,6 +22,7 @@ import {
   scaleToDimension,
 } from '../geometry/shapes';
 import { FULL_RECT } from '../project/pages';
+import { drawImageInRect } from '../render/drawImage';
 import { drawOverlays } from '../render/drawOverlays';
 import { loadImage } from '../render/images';
 import { computePageGeometry } from '../render/pageGeometry';
@@ -37,8 +36,6 @@ import { yieldToEventLoop } from '../scheduling';
 import type { Tool } from './scene';
 
 // Skia's enum values. Importing the enums would load React Native.
-const LINEAR_FILTER: FilterMode = 1;
-const LINEAR_MIPMAP: MipmapMode = 2;
 const SOURCE_IN: BlendMode = 5;
 
 /** The longer side of A4 at 200 dpi, the sharpest export. */
@@ -95,17 +92,11 @@ export async function renderPreview(
     await yieldToEventLoop(signal);
     return loadAndRenderPage(context, pdfState, layout, size);
   });
+  const bounds = convertSizeToRect(size);
   return {
     // The Image component ignores mipmaps, which breaks up small print on a whole page.
-    picture: recordPicture(skia, convertSizeToRect(size), canvas =>
-      canvas.drawImageOptions(
-        image,
-        0,
-        0,
-        LINEAR_FILTER,
-        LINEAR_MIPMAP,
-        skia.Paint(),
-      ),
+    picture: recordPicture(skia, bounds, canvas =>
+      drawImageInRect(skia, canvas, image, bounds),
     ),
     pictureToSource: invertMatrix(
       composeMatrices(sourceToContent, createScale(size.width, size.height)),
