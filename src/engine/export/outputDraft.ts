@@ -9,6 +9,7 @@ import type { PdfContent, PdfDraft } from '../fit/pdfEngine';
 import { copyPdfPages } from '../pdf/copyPdfPages';
 import { OBJECTS_PER_TICK } from '../pdf/parse/loadParsedPdf';
 import { computePageLayout } from '../render/pageLayout';
+import { yieldToEventLoop } from '../scheduling';
 import { computeCopiedPageBytes } from './copiedPageBytes';
 import { addImagePage, createImageStream, type StoredImage } from './imagePage';
 
@@ -64,6 +65,7 @@ export async function createOutputDraft(
   { context, pdfState, options, signal, storeImage }: DraftEnvironment,
   content: PdfContent,
 ): Promise<OutputDraft> {
+  await yieldToEventLoop(signal);
   const { pageSize, flattenForm } = options;
   const document = await PDFDocument.create({ updateMetadata: false });
   document.setTitle(content.title);
