@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { addRedaction } from '@/engine/edit/overlayEdits';
 import { computeScene, convertToSource } from '@/engine/edit/scene';
-import { exportProject } from '@/engine/export/exportProject';
 import { createRectTransform, transformQuad } from '@/engine/geometry/matrix';
 import { convertRectToQuad, scaleToDimension } from '@/engine/geometry/shapes';
 import {
@@ -24,6 +23,7 @@ import { createSourcePath, resolveDataPath } from '@/storage/paths';
 import { readBitmap } from '@test/bitmap';
 import { computeRectError, findDarkBounds } from '@test/darkBounds';
 import { createTestEngineContext } from '@test/engineContext';
+import { exportAndRead } from '@test/fixtures/exports';
 import { readPdfPages } from '@test/readPdf';
 
 const SOURCE_SIZE = { width: 180, height: 240 };
@@ -167,19 +167,8 @@ async function renderBitmap(page) {
 
 async function exportBitmap(page) {
   const project = createProject({ name: 'Redacted', pages: [page] });
-  const { files } = await exportProject(context, project, {
-    maxBytes: null,
-    pageSize: 'original',
-    format: 'pdf',
-    fileName: '',
-    splitOutput: false,
-    flattenForm: true,
-  });
-  const { fileSystem } = context;
-  const bytes = await fileSystem.readFile(
-    resolveDataPath(fileSystem, files[0].path),
-  );
-  return (await readPdfPages(bytes))[0].bitmap;
+  const { contents } = await exportAndRead(context, project);
+  return (await readPdfPages(contents[0]))[0].bitmap;
 }
 
 function countValues({ data }, predicate) {
