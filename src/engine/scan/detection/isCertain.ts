@@ -7,18 +7,19 @@ import {
 import { computeDistance } from '../../geometry/shapes';
 import type { Candidate } from './findCandidates';
 import { isPlausibleSheet } from './isPlausibleSheet';
+import { isClearSide } from './measureSide';
 import { computeOverhang, computePolygonArea } from './quad';
 
 /** Chance alignments in a photo without a sheet cover less of their outline. */
-export const MIN_OUTLINE_COVERAGE = 0.7;
+const MIN_OUTLINE_COVERAGE = 0.73;
 /** An outline that uses an image border has fewer sides as evidence. */
 const MIN_OPEN_OUTLINE_COVERAGE = 0.8;
 /** An outline that lacks no more than its corners and a fingertip. */
 const COMPLETE_COVERAGE = 0.85;
 /** Coverage varies this much between equally clear outlines. */
 const COVERAGE_TOLERANCE = 0.05;
-/** An edge continues past a corner when it keeps half of its contrast. */
-const MAX_OVERSHOOT = 0.5;
+/** Under half, because an edge that continues into a shadow loses half of its contrast. */
+const MAX_OVERSHOOT = 0.4;
 /** Scores this close can swap with a small change of light. */
 const CLOSE_SCORE_RATIO = 0.8;
 
@@ -50,15 +51,21 @@ function hasInteriorSide({ sides }: Candidate): boolean {
   );
 }
 
+/** Returns each corner's distance to the nearest corner of `sheet`, relative to its size. */
+function listCornerDisplacements(other: Candidate, sheet: Candidate): number[] {
+  const sheetSize = Math.sqrt(computePolygonArea(sheet.corners));
+  return other.corners.map(
+    corner =>
+      Math.min(...sheet.corners.map(point => computeDistance(point, corner))) /
+      sheetSize,
+  );
+}
+
 function isSameOutline(other: Candidate, sheet: Candidate): boolean {
-  const distances = other.corners.map(corner =>
-    Math.min(...sheet.corners.map(point => computeDistance(point, corner))),
+  const total = listCornerDisplacements(other, sheet).reduce(
+    (sum, value) => sum + value,
   );
-  const meanDistance = distances.reduce((sum, value) => sum + value) / 4;
-  return (
-    meanDistance <=
-    MAX_CORNER_DISPLACEMENT * Math.sqrt(computePolygonArea(sheet.corners))
-  );
+  return total / 4 <= MAX_CORNER_DISPLACEMENT;
 }
 
 function hasSideOutside(other: Candidate, sheet: Candidate): boolean {
@@ -69,13 +76,12 @@ function hasSideOutside(other: Candidate, sheet: Candidate): boolean {
   return outsideCorners.length >= 2;
 }
 
-/** Returns whether `other` has four clear sides, and shares at most one with `sheet`. */
+/** Returns whether `other` has four clear sides and no corner in common with `sheet`. */
 function isSeparateObject(other: Candidate, sheet: Candidate): boolean {
   return (
-    other.sides.every(side => side.coverage >= MIN_OUTLINE_COVERAGE) &&
-    other.sides.filter(({ line }) =>
-      sheet.sides.some(side => side.line === line),
-    ).length <= 1
+    other.sides.every(isClearSide) &&
+    !hasInteriorSide(other) &&
+    Math.min(...listCornerDisplacements(other, sheet)) > MAX_CORNER_DISPLACEMENT
   );
 }
 
@@ -92,7 +98,8 @@ function isAlternative(other: Candidate, sheet: Candidate): boolean {
   const coverage = computeCoverage(sheet);
   const otherCoverage = computeCoverage(other);
   if (coverage < COMPLETE_COVERAGE) {
-    return otherCoverage > coverage || hasSideOutside(other, sheet);
+    const isClearer = otherCoverage > coverage && !hasInteriorSide(other);
+    return isClearer || hasSideOutside(other, sheet);
   }
   // Only a second sheet, or the next repeat of a pattern, contests a complete outline.
   return (

@@ -6,6 +6,8 @@ import type { LineProfile } from './lineProfile';
 const MIN_STEP_COUNT = 24;
 /** A hand or a faint stretch can hide two thirds of one side. */
 const MIN_COVERAGE = 0.35;
+/** Texture and text rarely cover this much of a side by chance. */
+const CLEAR_COVERAGE = 0.7;
 /** The pixels examined on each side of a corner: well over a card's corner radius. */
 const END_LENGTH = 16;
 /** Blur carries an edge this many pixels past its corner. */
@@ -116,4 +118,8 @@ export function measureSide(
         LENGTH_PENALTY * stepCount -
         OVERSHOOT_PENALTY * overshootCount),
   };
+}
+
+export function isClearSide({ coverage }: Side): boolean {
+  return coverage >= CLEAR_COVERAGE;
 }

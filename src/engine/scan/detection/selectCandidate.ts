@@ -1,8 +1,8 @@
 import type { Size } from '@/types/geometry';
 import type { Candidate } from './findCandidates';
-import { isCertain, MIN_OUTLINE_COVERAGE } from './isCertain';
+import { isCertain } from './isCertain';
 import { isPlausibleSheet } from './isPlausibleSheet';
-import type { Side } from './measureSide';
+import { isClearSide, type Side } from './measureSide';
 
 // The depth of a dark band along one side, relative to the rest of the sheet.
 // A thinner one is the sheet's shadow; a deeper one is another object.
@@ -33,7 +33,7 @@ function isExtendedByBand(outer: Candidate, inner: Candidate): boolean {
     outer.sides.every((side, index) => {
       const original = originals[index];
       if (!original) {
-        return index === movedIndex && side.coverage >= MIN_OUTLINE_COVERAGE;
+        return index === movedIndex && isClearSide(side);
       }
       return (
         index === (movedIndex + 2) % 4 || isExtendedAlongBand(side, original)
