@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import presetTexts from '@/i18n/locales/en/presets.json';
+import en from '@/i18n/locales/en.json';
 import type { Preset } from '@/types/preset';
 import { DEFAULT_BYTES_PER_MEGABYTE } from '@/utils/byteSize';
 import presetRecords from './presets.json';
@@ -15,10 +15,10 @@ const optionalCountSchema = z.int().positive().nullable().default(null);
 
 const presetSchema: z.ZodType<Preset> = z.strictObject({
   id: z.string(),
-  category: createKeySchema(presetTexts.categories),
-  country: createKeySchema(presetTexts.countries).nullable(),
+  category: createKeySchema(en.presets.categories),
+  country: createKeySchema(en.presets.countries).nullable(),
   title: z.string().nullable(),
-  item: createKeySchema(presetTexts.items),
+  item: createKeySchema(en.presets.items),
   format: z.enum(['pdf', 'jpg']),
   maxBytes: optionalCountSchema,
   minBytes: optionalCountSchema,
@@ -34,7 +34,7 @@ const presetSchema: z.ZodType<Preset> = z.strictObject({
     .default(null),
   requiresColor: z.boolean().default(false),
   requiresOriginal: z.boolean().default(false),
-  notes: z.array(createKeySchema(presetTexts.notes)).default([]),
+  notes: z.array(createKeySchema(en.presets.notes)).default([]),
   version: z.iso.date(),
   source: z
     .object({ kind: z.enum(['official', 'secondary']), url: z.string() })

@@ -1,7 +1,7 @@
-import type presetTexts from '@/i18n/locales/en/presets.json';
+import type en from '@/i18n/locales/en.json';
 import type { ExportFormat, PageSize } from './export';
 
-type PresetTexts = typeof presetTexts;
+type PresetTexts = typeof en.presets;
 
 export type PresetCategory = keyof PresetTexts['categories'];
 /** An ISO 3166-1 alpha-2 code, or `schengen`. */

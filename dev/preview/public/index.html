@@ -30,6 +30,10 @@
       [dir='rtl'] div[style*='text-align: right'] {
         text-align: left !important;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      [style*='background-color: rgb(0, 150, 136)'] {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,5 @@
 import { DOCUMENT_PRESETS, findPreset, PHOTO_PRESETS } from '@/data/presets';
-import presetTexts from '@/i18n/locales/en/presets.json';
+import en from '@/i18n/locales/en.json';
 
 const presets = [...DOCUMENT_PRESETS, ...PHOTO_PRESETS];
 
@@ -35,7 +35,7 @@ test.each([
   ['notes', 'notes'],
 ])('every text in %s is used by a preset', (group, field) => {
   expect(new Set(presets.flatMap(preset => preset[field] ?? []))).toEqual(
-    new Set(Object.keys(presetTexts[group])),
+    new Set(Object.keys(en.presets[group])),
   );
 });
 
