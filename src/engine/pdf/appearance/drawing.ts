@@ -25,6 +25,8 @@ export interface Drawing {
   resources: PDFDict;
 }
 
+const MIN_CELL_WIDTH_PT = 2;
+
 /** Keyed by the number of colour components. Upper case sets the stroke colour. */
 const FILL_OPERATORS: Partial<Record<number, string>> = {
   1: 'g',
@@ -34,9 +36,10 @@ const FILL_OPERATORS: Partial<Record<number, string>> = {
 
 /** Lists the cells of a comb field, which holds one character in each; none for other fields. */
 export function listCombCells({ field, dict }: Widget, box: Rect): Rect[] {
-  const cellCount = hasFlag(field, 'comb')
-    ? (getNumber(dict, 'MaxLen') ?? 0)
-    : 0;
+  const maxLength = getNumber(dict, 'MaxLen') ?? 0;
+  const hasCells =
+    hasFlag(field, 'comb') && maxLength * MIN_CELL_WIDTH_PT <= box.w;
+  const cellCount = hasCells ? maxLength : 0;
   const w = box.w / cellCount;
   return Array.from({ length: cellCount }, (_cell, index) => ({
     ...box,

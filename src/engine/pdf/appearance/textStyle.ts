@@ -58,7 +58,7 @@ export function fitText(
   box: Rect,
   measureText: (fit: TextFit) => Size,
 ): TextFit & { size: Size } {
-  let fontSize = style.fontSize || AUTOMATIC_FONT_SIZE;
+  let fontSize = Math.min(style.fontSize || AUTOMATIC_FONT_SIZE, box.h);
   while (true) {
     const isWrapped = style.isMultiline || fontSize < MIN_SINGLE_LINE_FONT_SIZE;
     const fit = { fontSize, wrapWidth: isWrapped ? box.w : undefined };
@@ -69,7 +69,9 @@ export function fitText(
     ) {
       return { ...fit, size };
     }
-    fontSize *= SHRINK_FACTOR;
+    // Text of many times the box's area skips ahead to about twice its final size.
+    const areaRatio = (box.w * box.h) / (size.width * size.height);
+    fontSize *= Math.min(SHRINK_FACTOR, 2 * Math.sqrt(areaRatio));
   }
 }
 

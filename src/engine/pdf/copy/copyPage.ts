@@ -31,7 +31,7 @@ import type { CopyContext } from './copyContext';
 import { addResource } from './outputEntries';
 import { parseKeyList } from './renderingKeys';
 
-export interface PageCopyOptions {
+interface PageCopyOptions {
   /** Displayed size of the output page. */
   sizePt: Size;
   /** Clockwise degrees, added to the source page's own rotation. */

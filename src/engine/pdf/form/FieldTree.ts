@@ -8,7 +8,7 @@ import {
 import { ensureArray } from '../copy/outputEntries';
 import { getDict, getItems, getText } from '../objects';
 
-export interface FieldNode {
+interface FieldNode {
   ref: PDFRef;
   dict: PDFDict;
 }

@@ -14,7 +14,7 @@ import {
 import { scanContent, type ContentSummary } from './scanContent';
 
 /** An object with content streams: a page, form XObject, tiling pattern or Type 3 font. */
-export type ContentOwner = PDFDict | PDFRawStream;
+type ContentOwner = PDFDict | PDFRawStream;
 
 export interface Resource {
   category: string;
@@ -28,7 +28,7 @@ interface ResourceSelection {
   missingKeys: string[];
 }
 
-export type ContentAnalysis = ContentSummary & ResourceSelection;
+type ContentAnalysis = ContentSummary & ResourceSelection;
 
 /** These replace the device colour spaces without being named. */
 const IMPLICIT_KEYS = ['Gray', 'RGB', 'CMYK'].map(
