@@ -147,11 +147,15 @@ test('moves a corner just outside the photo onto the border', async () => {
   expect(corners?.[3].x).toBe(0);
 });
 
-test.each(['letter', 'passport', 'statement'])(
-  'finds the sheet in the sample %s photo',
-  async name => {
-    const bytes = await readFile(`dev/samples/${name}-photo.jpg`);
+test.each([
+  ['letter', [0.165, 0.718, 0.947, 0.19], [0.203, 0.156, 0.78, 0.868]],
+  ['statement', [0.254, 0.838, 0.824, 0.072], [0.135, 0.174, 0.865, 0.8]],
+  ['passport', [0.202, 0.866, 0.876, 0.07], [0.265, 0.316, 0.683, 0.608]],
+])('finds the sample %s on wood grain', async (name, xValues, yValues) => {
+  const expected = xValues.map((x, index) => ({ x, y: yValues[index] }));
+  const bytes = await readFile(`dev/samples/${name}-photo.jpg`);
 
-    expect(await detectInBytes(bytes)).not.toBeNull();
-  },
-);
+  const corners = await detectInBytes(bytes);
+
+  expect(measureCornerError(corners, expected)).toBeLessThan(TOLERANCE);
+});

@@ -20,8 +20,10 @@ export function splitColorPlanes({
   const luminance = new Uint8Array(pixelCount);
   const redChroma = new Uint8Array(pixelCount);
   const blueChroma = new Uint8Array(pixelCount);
+  // Each read of an imported binding is a property lookup or a getter call.
+  const pixelStride = BYTES_PER_PIXEL;
   for (let index = 0; index < pixelCount; index++) {
-    const offset = index * BYTES_PER_PIXEL;
+    const offset = index * pixelStride;
     const red = pixels[offset];
     const green = pixels[offset + 1];
     const blue = pixels[offset + 2];
