@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
+import ar from '@/i18n/locales/ar.json';
 import { getColorName } from '@test/bitmap';
 import { createSolidImage } from '@test/fixtures/images';
 import { readPdfPages } from '@test/readPdf';
 import {
+  downloadFile,
   dragPointer,
   getButton,
   getPosition,
@@ -23,6 +25,11 @@ async function importColors(page: Page, colors: string[]) {
   await expect(getButton(page, `Page ${colors.length}`)).toBeVisible();
 }
 
+async function readPageColors(bytes: Uint8Array) {
+  const pdfPages = await readPdfPages(bytes);
+  return pdfPages.map(({ bitmap }) => getColorName(bitmap, 0.5, 0.5));
+}
+
 test('a page dragged to the front is first in the PDF', async ({ page }) => {
   await importColors(page, ['red', 'lime', 'blue', 'yellow', 'cyan']);
   await expect(
@@ -36,13 +43,46 @@ test('a page dragged to the front is first in the PDF', async ({ page }) => {
     { holdMs: 600 },
   );
 
-  const pdfPages = await readPdfPages((await downloadExport(page)).bytes);
-  expect(pdfPages.map(({ bitmap }) => getColorName(bitmap, 0.5, 0.5))).toEqual([
+  const { bytes } = await downloadExport(page);
+  expect(await readPageColors(bytes)).toEqual([
     'cyan',
     'red',
     'green',
     'blue',
     'yellow',
+  ]);
+});
+
+test('a right-to-left grid starts at the right and reorders by dragging', async ({
+  page,
+}) => {
+  await importColors(page, ['red', 'lime', 'blue', 'yellow']);
+  await getButton(page, 'Back').click();
+  await page.getByLabel('Settings').click();
+  await getButton(page, /^Language/).click();
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await page.getByLabel(ar.tabs.projects).click();
+  await getButton(page, /^Document 1/).click();
+  const [firstTile, lastTile] = [
+    getButton(page, /^الصفحة [1١]$/),
+    getButton(page, /^الصفحة [4٤]$/),
+  ];
+  await expect(lastTile.getByTestId('page-thumbnail')).toBeVisible();
+  const firstPosition = await getPosition(firstTile);
+  expect(firstPosition.x).toBeGreaterThan(page.viewportSize()!.width * 0.67);
+
+  await dragPointer(page, firstPosition, await getPosition(lastTile), {
+    holdMs: 600,
+  });
+
+  await getButton(page, ar.editor.export).click();
+  await getButton(page, ar.export.build).click();
+  const { bytes } = await downloadFile(page, ar.export.share);
+  expect(await readPageColors(bytes)).toEqual([
+    'green',
+    'blue',
+    'yellow',
+    'red',
   ]);
 });
 

@@ -13,6 +13,7 @@ import { useViewerTeardown } from '@/components/export/useViewerTeardown';
 import { useServices } from '@/contexts/AppContext';
 import { useFormatSize } from '@/hooks/useFormatSize';
 import { useProject } from '@/hooks/useProject';
+import { useJoinDetails } from '@/hooks/useJoinDetails';
 import type { ScreenProps } from '@/navigation/routes';
 import { resolveDataPath } from '@/storage/paths';
 import { spacing, useColors } from '@/theme';
@@ -33,6 +34,7 @@ export function ExportPreviewScreen({
   route,
 }: ScreenProps<'ExportPreview'>): ReactNode {
   const { t } = useTranslation();
+  const joinDetails = useJoinDetails();
   const colors = useColors();
   const { fileSystem, PdfViewer } = useServices();
   const project = useProject(route.params.projectId);
@@ -63,7 +65,10 @@ export function ExportPreviewScreen({
         <FilePager
           fileIndex={fileIndex}
           fileCount={result.files.length}
-          description={`${t('common.pageCount', { count: pageCount })} · ${formatSize(bytes)}`}
+          description={joinDetails([
+            t('common.pageCount', { count: pageCount }),
+            formatSize(bytes),
+          ])}
           onChange={showFile}
         />
       }

@@ -1,4 +1,9 @@
-import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useCallback,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -7,8 +12,9 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { DirectionView } from '@/components/common/DirectionView';
 import { useServices } from '@/contexts/AppContext';
-import { movePage } from '@/engine/project/arrangePages';
+import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import type { PageSelection } from '@/hooks/usePageSelection';
 import { useUpdateProject } from '@/hooks/useProject';
 import { useUnlockPages } from '@/hooks/useUnlockPages';
@@ -16,6 +22,13 @@ import { useAppNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme';
 import type { Page } from '@/types/page';
 import type { Project } from '@/types/project';
+import { moveItem } from '@/utils/moveItem';
+import {
+  createMirroredCells,
+  mirrorIndex,
+  useMirroredStrategy,
+  type GridCell,
+} from './mirroredGrid';
 import { PageTile } from './PageTile';
 
 const MIN_COLUMN_WIDTH = 120;
@@ -41,6 +54,15 @@ export function PageGrid({
     2,
     Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH),
   );
+  const direction = useLayoutDirection();
+  const isMirrored = direction === 'rtl';
+  const cells = useMemo<GridCell[]>(
+    () =>
+      isMirrored
+        ? createMirroredCells(project.pages, columnCount)
+        : project.pages,
+    [isMirrored, project.pages, columnCount],
+  );
   const { mode, pageIds } = selection;
 
   const openPage = useCallback(
@@ -58,7 +80,7 @@ export function PageGrid({
     (fromIndex: number, toIndex: number) => {
       if (fromIndex !== toIndex) {
         updateProject(({ pages }) => ({
-          pages: movePage(pages, fromIndex, toIndex),
+          pages: moveItem(pages, fromIndex, toIndex),
         }));
         AccessibilityInfo.announceForAccessibility(
           t('editor.moved', { number: toIndex + 1 }),
@@ -68,43 +90,56 @@ export function PageGrid({
     [updateProject, t],
   );
 
+  function getPageIndex(cellIndex: number): number {
+    return isMirrored ? mirrorIndex(cellIndex, columnCount) : cellIndex;
+  }
+
   function renderTile(page: Page, index: number): ReactNode {
     const sideNames = [t('editor.front'), t('editor.back')];
     return (
-      <PageTile
-        pdfSources={project.pdfSources}
-        formValues={project.formValues}
-        page={page}
-        index={index}
-        pageCount={project.pages.length}
-        isSelected={mode && pageIds.includes(page.id)}
-        caption={
-          mode === 'combine' ? sideNames[pageIds.indexOf(page.id)] : undefined
-        }
-        disabled={mode === 'combine' && page.sourceType === 'composite'}
-        onPress={mode ? selection.togglePage : openPage}
-        onMove={reorderPage}
-      />
+      <DirectionView direction={direction}>
+        <PageTile
+          pdfSources={project.pdfSources}
+          formValues={project.formValues}
+          page={page}
+          index={index}
+          pageCount={project.pages.length}
+          isSelected={mode && pageIds.includes(page.id)}
+          caption={
+            mode === 'combine' ? sideNames[pageIds.indexOf(page.id)] : undefined
+          }
+          disabled={mode === 'combine' && page.sourceType === 'composite'}
+          onPress={mode ? selection.togglePage : openPage}
+          onMove={reorderPage}
+        />
+      </DirectionView>
     );
   }
 
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
       {children}
-      <Sortable.Grid
-        data={project.pages}
-        renderItem={({ item, index }) => renderTile(item, index)}
-        columns={columnCount}
-        rowGap={spacing.md}
-        columnGap={spacing.md}
-        scrollableRef={scrollRef}
-        sortEnabled={!mode}
-        itemEntering={null}
-        itemExiting={null}
-        onDragStart={() => haptics.playEffect('impact')}
-        onOrderChange={() => haptics.playEffect('selection')}
-        onDragEnd={({ fromIndex, toIndex }) => reorderPage(fromIndex, toIndex)}
-      />
+      <DirectionView direction="ltr">
+        <Sortable.Grid
+          data={cells}
+          strategy={isMirrored ? useMirroredStrategy : 'insert'}
+          renderItem={({ item, index }) =>
+            typeof item !== 'string' && renderTile(item, getPageIndex(index))
+          }
+          columns={columnCount}
+          rowGap={spacing.md}
+          columnGap={spacing.md}
+          scrollableRef={scrollRef}
+          sortEnabled={!mode}
+          itemEntering={null}
+          itemExiting={null}
+          onDragStart={() => haptics.playEffect('impact')}
+          onOrderChange={() => haptics.playEffect('selection')}
+          onDragEnd={({ fromIndex, toIndex }) =>
+            reorderPage(getPageIndex(fromIndex), getPageIndex(toIndex))
+          }
+        />
+      </DirectionView>
     </Animated.ScrollView>
   );
 }

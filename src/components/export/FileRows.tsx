@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { useFormatSize } from '@/hooks/useFormatSize';
+import { useJoinDetails } from '@/hooks/useJoinDetails';
 import type { ExportResult } from '@/types/export';
 import {
   getSizeStatus,
@@ -22,6 +23,7 @@ interface Props {
 
 export function FileRows({ result, limits }: Props): ReactNode {
   const { t } = useTranslation();
+  const joinDetails = useJoinDetails();
   const formatSize = useFormatSize(limits);
   const { files, options } = result;
   // The button takes a row itself, so it never hides only one.
@@ -48,7 +50,7 @@ export function FileRows({ result, limits }: Props): ReactNode {
             icon={isPdf ? FileText : FileImage}
             iconColor={isFailing ? 'danger' : 'textSecondary'}
             label={getBaseName(path)}
-            description={details.filter(Boolean).join(' · ')}
+            description={joinDetails(details)}
           />
         );
       })}

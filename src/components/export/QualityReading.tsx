@@ -2,6 +2,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useJoinDetails } from '@/hooks/useJoinDetails';
 import type { ExportResult } from '@/types/export';
 import { DetailRow } from './DetailRow';
 import { getQualityLevel } from './resultStatus';
@@ -12,6 +13,7 @@ export function QualityReading({
   result: ExportResult;
 }): ReactNode {
   const { t } = useTranslation();
+  const joinDetails = useJoinDetails();
   const { dpi, jpegQuality } = result;
   const level = getQualityLevel(result);
   const figures = [
@@ -29,7 +31,7 @@ export function QualityReading({
       icon={level === 'low' ? TriangleAlert : ScanText}
       iconColor={level === 'low' ? 'warning' : 'textSecondary'}
       label={t(`export.quality.${level}`)}
-      description={figures.filter(Boolean).join(' · ')}
+      description={joinDetails(figures)}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { getPresetName } from '@/data/presetNames';
 import { useFormatSize } from '@/hooks/useFormatSize';
+import { useJoinDetails } from '@/hooks/useJoinDetails';
 import type { Preset } from '@/types/preset';
 
 /** Keeps the width before the height in right-to-left text. */
@@ -14,6 +15,7 @@ type Props = Omit<ComponentProps<typeof ListRow>, 'label' | 'description'> & {
 
 export function PresetRow({ preset, ...rowProps }: Props): ReactNode {
   const { t } = useTranslation();
+  const joinDetails = useJoinDetails();
   const { item, minBytes, maxBytes, pixelW, pixelH } = preset;
   const formatMinimum = useFormatSize();
   const formatLimit = useFormatSize(preset);
@@ -36,7 +38,7 @@ export function PresetRow({ preset, ...rowProps }: Props): ReactNode {
     <ListRow
       {...rowProps}
       label={getPresetName(preset, t)}
-      description={details.join(' · ')}
+      description={joinDetails(details)}
     />
   );
 }

@@ -9,8 +9,10 @@ import {
   getResultStatus,
 } from '@/components/export/resultStatus';
 import { useFormatSize } from '@/hooks/useFormatSize';
+import { useJoinDetails } from '@/hooks/useJoinDetails';
 import type { ExportResult } from '@/types/export';
 import type { Project } from '@/types/project';
+import { isFailingStatus } from '@/utils/byteSize';
 
 interface Props {
   project: Project;
@@ -19,6 +21,7 @@ interface Props {
 
 export function LastExportBadge({ project, result }: Props): ReactNode {
   const { t } = useTranslation();
+  const joinDetails = useJoinDetails();
   const limits = getResultLimits(project, result);
   const formatSize = useFormatSize(limits);
   const size = formatSize(getDecidingBytes(result, limits));
@@ -27,8 +30,8 @@ export function LastExportBadge({ project, result }: Props): ReactNode {
   if (result.projectRevision !== project.revision) {
     return <Badge label={t('projects.exportOutdated', { size })} />;
   }
-  if (status === 'too-large' || status === 'too-small') {
-    const label = `${size} · ${t(`export.size.status.${status}`)}`;
+  if (isFailingStatus(status)) {
+    const label = joinDetails([size, t(`export.size.status.${status}`)]);
     return <Badge tone="danger" icon={CircleAlert} label={label} />;
   }
   return <Badge tone="success" icon={CircleCheck} label={size} />;

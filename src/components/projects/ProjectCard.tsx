@@ -9,6 +9,7 @@ import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { PageThumbnail } from '@/components/common/PageThumbnail';
 import { Touchable } from '@/components/common/Touchable';
+import { useJoinDetails } from '@/hooks/useJoinDetails';
 import { spacing } from '@/theme';
 import type { Project } from '@/types/project';
 import { LastExportBadge } from './LastExportBadge';
@@ -25,6 +26,7 @@ export function ProjectCard({
   onShowOptions,
 }: Props): ReactNode {
   const { t, i18n } = useTranslation();
+  const joinDetails = useJoinDetails();
   const { name, pages, updatedAt, lastExport } = project;
   const date = intlFormat(
     updatedAt,
@@ -46,7 +48,10 @@ export function ProjectCard({
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {t('common.pageCount', { count: pages.length })} · {date}
+            {joinDetails([
+              t('common.pageCount', { count: pages.length }),
+              date,
+            ])}
           </AppText>
           {lastExport ? (
             <LastExportBadge project={project} result={lastExport} />

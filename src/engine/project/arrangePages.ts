@@ -5,17 +5,6 @@ import { createProject } from './createProject';
 import { getSourcePage } from './pages';
 import { listPdfSources } from './pdfSources';
 
-export function movePage(
-  pages: Page[],
-  fromIndex: number,
-  toIndex: number,
-): Page[] {
-  const result = [...pages];
-  const [page] = result.splice(fromIndex, 1);
-  result.splice(toIndex, 0, page);
-  return result;
-}
-
 export function removePages(pages: Page[], pageIds: string[]): Page[] {
   return pages.filter(page => !pageIds.includes(page.id));
 }
