@@ -138,6 +138,21 @@ async function checkLayoutDirection(): Promise<void> {
   );
 }
 
+function readPdfiumVersion(packageDirectory: string): string {
+  const path = `${packageDirectory}/android/build.gradle`;
+  const match = readText(path).match(/io\.legere:pdfiumandroid:([\d.]+)/);
+  assert(match, `${path} has no pdfiumandroid dependency`);
+  return match[1];
+}
+
+/** Gradle would link both packages against the higher of two versions. */
+function checkPdfiumVersion(): void {
+  assert.equal(
+    readPdfiumVersion('modules/pdf-rasterizer'),
+    readPdfiumVersion('node_modules/react-native-pdf'),
+  );
+}
+
 export const ANDROID_CHECKS: Checks = {
   'Android has the id and version of app.json': () =>
     assertFileIncludes(
@@ -152,6 +167,7 @@ export const ANDROID_CHECKS: Checks = {
       'android/gradle.properties',
       'AsyncStorage_db_size_in_MB=100',
     ),
+  'Android has one PDFium version': checkPdfiumVersion,
   'Android releases are signed from the environment': checkSigning,
   'Android resources are well-formed and cover every density': checkResources,
   'Android has an adaptive and a themed icon': checkIcon,
