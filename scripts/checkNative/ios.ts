@@ -41,11 +41,11 @@ function readPrompts(locale: string): Record<string, string> {
   );
 }
 
-function readReleaseSetting(name: string): string {
+function readBuildSetting(buildConfiguration: string, name: string): string {
   const { Target, XcodeUtils } = IOSConfig;
   const configuration = Target.getXCBuildConfigurationFromPbxproj(
     XcodeUtils.getPbxproj(process.cwd()),
-    { buildConfiguration: 'Release' },
+    { buildConfiguration },
   );
   return XcodeUtils.unquote(configuration?.buildSettings[name] ?? '');
 }
@@ -55,7 +55,7 @@ function checkIdentity(): void {
   assert.equal(info.CFBundleDisplayName, appConfig.name);
   assert.equal(info.CFBundleShortVersionString, appConfig.version);
   assert.equal(
-    readReleaseSetting('PRODUCT_BUNDLE_IDENTIFIER'),
+    readBuildSetting('Release', 'PRODUCT_BUNDLE_IDENTIFIER'),
     appConfig.ios.bundleIdentifier,
   );
 }
@@ -111,6 +111,16 @@ function checkDataPrivacy(): void {
   assert.equal(info.UIFileSharingEnabled, undefined);
 }
 
+/** `expo run:ios` supplies no team to any configuration once one of them names a team. */
+function checkSigning(): void {
+  for (const buildConfiguration of ['Debug', 'Release']) {
+    assert.equal(
+      readBuildSetting(buildConfiguration, 'DEVELOPMENT_TEAM'),
+      '$(DOKUFIT_APPLE_TEAM_ID)',
+    );
+  }
+}
+
 async function checkIcon(): Promise<void> {
   const directory = `${ASSETS}/AppIcon.appiconset`;
   assertFileIncludes(`${directory}/Contents.json`, 'AppIcon.png');
@@ -149,11 +159,7 @@ export const IOS_CHECKS: Checks = {
   'iOS permission prompts are translated': checkTranslatedPrompts,
   'iOS declares no tracking and no collected data': checkPrivacyManifest,
   'iOS keeps records out of iCloud and files out of Files': checkDataPrivacy,
-  'iOS releases take their team from the environment': () =>
-    assert.equal(
-      readReleaseSetting('DEVELOPMENT_TEAM'),
-      '$(DOKUFIT_APPLE_TEAM_ID)',
-    ),
+  'iOS builds take their team from the environment': checkSigning,
   'iOS has an opaque 1024-pixel icon': checkIcon,
   'iOS has a light and a dark launch screen': checkLaunchScreen,
   'iOS uses the scene life cycle': checkSceneLifeCycle,
