@@ -10,6 +10,7 @@ import { Screen } from '@/components/common/Screen';
 import { StatusView } from '@/components/common/StatusView';
 import { FieldExcerptSheet } from '@/components/form/FieldExcerptSheet';
 import { FieldList } from '@/components/form/FieldList';
+import { useFormDraft } from '@/components/form/useFormDraft';
 import { useEngine, usePasswordStore } from '@/contexts/AppContext';
 import {
   listFormFields,
@@ -17,7 +18,6 @@ import {
 } from '@/engine/pdf/form/listFormFields';
 import { hasFormFields, listPdfSources } from '@/engine/project/pdfSources';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { useFormDraft } from '@/hooks/useFormDraft';
 import { useProject } from '@/hooks/useProject';
 import type { ScreenProps } from '@/navigation/routes';
 import { getErrorCode } from '@/utils/errors';

@@ -8,7 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { IdSidesBar } from '@/components/pageTool/IdSidesBar';
 import { PageViewport } from '@/components/pageTool/PageViewport';
 import { ToolFooter } from '@/components/pageTool/ToolFooter';
-import { usePageEditor } from '@/hooks/usePageEditor';
+import { usePageEditor } from '@/components/pageTool/usePageEditor';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function PageToolScreen({ route }: ScreenProps<'PageTool'>): ReactNode {

@@ -4,7 +4,7 @@ import { LoadingView } from '@/components/common/LoadingView';
 import { Screen } from '@/components/common/Screen';
 import { CaptureStatusView } from '@/components/scan/CaptureStatusView';
 import { PhotoReview } from '@/components/scan/PhotoReview';
-import { useCapture } from '@/hooks/useCapture';
+import { useCapture } from '@/components/scan/useCapture';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ScannerScreen(props: ScreenProps<'Scanner'>): ReactNode {

@@ -9,9 +9,9 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { StatusView } from '@/components/common/StatusView';
 import { SignatureCard } from '@/components/signatures/SignatureCard';
+import { useSignatures } from '@/components/signatures/useSignatures';
 import { useSignatureStore } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
-import { useSignatures } from '@/hooks/useSignatures';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Signature } from '@/types/signature';
 

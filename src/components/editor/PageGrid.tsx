@@ -15,7 +15,6 @@ import Sortable from 'react-native-sortables';
 import { DirectionView } from '@/components/common/DirectionView';
 import { useServices } from '@/contexts/AppContext';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
-import type { PageSelection } from '@/hooks/usePageSelection';
 import { useUpdateProject } from '@/hooks/useProject';
 import { useUnlockPages } from '@/hooks/useUnlockPages';
 import { useAppNavigation } from '@/navigation/routes';
@@ -30,6 +29,7 @@ import {
   type GridCell,
 } from './mirroredGrid';
 import { PageTile } from './PageTile';
+import type { PageSelection } from './usePageSelection';
 
 const MIN_COLUMN_WIDTH = 120;
 

@@ -9,10 +9,10 @@ import {
   removePages,
   restorePages,
 } from '@/engine/project/arrangePages';
-import type { PageSelection } from '@/hooks/usePageSelection';
 import { useUpdateProject } from '@/hooks/useProject';
 import { useAppNavigation } from '@/navigation/routes';
 import type { Project } from '@/types/project';
+import type { PageSelection } from './usePageSelection';
 
 interface Props {
   project: Project;

@@ -3,14 +3,14 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/common/ChipGroup';
+import { LimitField } from '@/components/common/LimitField';
+import { PageSizeField } from '@/components/common/PageSizeField';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { PresetField } from '@/components/presets/PresetField';
 import { hasFormFields } from '@/engine/project/pdfSources';
 import { useFormatSize } from '@/hooks/useFormatSize';
 import type { Project } from '@/types/project';
 import { FileNameField } from './FileNameField';
-import { LimitField } from './LimitField';
-import { PageSizeField } from './PageSizeField';
 import type { ExportForm } from './useExportForm';
 
 interface Props {

@@ -2,10 +2,10 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getQualityLevel } from '@/engine/export/resultStatus';
 import { useJoinDetails } from '@/hooks/useJoinDetails';
 import type { ExportResult } from '@/types/export';
 import { DetailRow } from './DetailRow';
-import { getQualityLevel } from './resultStatus';
 
 export function QualityReading({
   result,

@@ -4,6 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { findPreset } from '@/data/presets';
+import {
+  getDecidingBytes,
+  getQualityLevel,
+} from '@/engine/export/resultStatus';
 import { listSourcePages } from '@/engine/project/pages';
 import { useFormatSize } from '@/hooks/useFormatSize';
 import type { ExportResult } from '@/types/export';
@@ -11,7 +15,6 @@ import type { SourcePage } from '@/types/page';
 import type { Project } from '@/types/project';
 import type { SizeLimits } from '@/utils/byteSize';
 import { FallbackActions } from './FallbackActions';
-import { getDecidingBytes, getQualityLevel } from './resultStatus';
 import type { SwitchedFilter } from './useFilterSwitch';
 
 export interface ResultAdviceProps {

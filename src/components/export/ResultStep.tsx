@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
+import { SizeSummary } from '@/components/common/SizeSummary';
+import {
+  getDecidingBytes,
+  getResultStatus,
+} from '@/engine/export/resultStatus';
 import { FileRows } from './FileRows';
 import { LargestPages } from './LargestPages';
 import { QualityReading } from './QualityReading';
 import { ResultAdvice, type ResultAdviceProps } from './ResultAdvice';
 import { ResultFooter } from './ResultFooter';
 import { ResultNotes } from './ResultNotes';
-import { getDecidingBytes, getResultStatus } from './resultStatus';
-import { SizeSummary } from './SizeSummary';
 
 interface Props extends ResultAdviceProps {
   onChangeOptions: () => void;

@@ -4,6 +4,7 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppContext } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
+import { getResultLimits, getResultStatus } from '@/engine/export/resultStatus';
 import { useUpdateProject } from '@/hooks/useProject';
 import {
   createExportStore,
@@ -13,7 +14,6 @@ import {
 import { getProject } from '@/store/projectStore';
 import type { ExportOptions } from '@/types/export';
 import { isFailingStatus } from '@/utils/byteSize';
-import { getResultLimits, getResultStatus } from './resultStatus';
 
 interface ExportBuild extends Omit<ExportState, 'buildExport'> {
   startBuild(options: ExportOptions): void;

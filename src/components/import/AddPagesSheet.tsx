@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MenuSheet } from '@/components/common/MenuSheet';
-import { useAddPagesActions } from '@/hooks/useAddPagesActions';
 import { spacing } from '@/theme';
 import { LimitedAccessNotice } from './LimitedAccessNotice';
+import { useAddPagesActions } from './useAddPagesActions';
 
 interface Props {
   title: string;

@@ -15,10 +15,10 @@ import {
 } from '@/engine/edit/scene';
 import { computeBounds } from '@/engine/geometry/shapes';
 import { FULL_RECT } from '@/engine/project/pages';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import { controlHeight } from '@/theme';
 import type { Overlay } from '@/types/page';
 import { SceneElement } from './SceneElement';
+import type { PageEditor } from './usePageEditor';
 
 const CROP_EDGES: CropEdge[] = ['top', 'left', 'right', 'bottom'];
 /** In fractions of the page. */

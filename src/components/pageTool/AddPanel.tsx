@@ -8,17 +8,17 @@ import { ToolButton } from '@/components/common/ToolButton';
 import { SignatureSheet } from '@/components/signatures/SignatureSheet';
 import { useEngine } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
+import { addAnnotation, updateOverlay } from '@/engine/edit/overlayEdits';
 import {
   createAnnotation,
   replaceAnnotationContent,
 } from '@/engine/edit/overlayLayout';
-import { addAnnotation, updateOverlay } from '@/engine/edit/overlayEdits';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import type { AnnotationContent } from '@/types/page';
 import { DateDialog } from './DateDialog';
 import { PanelRow } from './PanelRow';
 import { SelectionPanel } from './SelectionPanel';
 import { TextDialog } from './TextDialog';
+import type { PageEditor } from './usePageEditor';
 
 export function AddPanel({ editor }: { editor: PageEditor }): ReactNode {
   const { t } = useTranslation();

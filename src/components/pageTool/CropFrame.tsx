@@ -5,9 +5,9 @@ import { CROP_SHAPE_ID } from '@/engine/edit/dragTarget';
 import type { Scene } from '@/engine/edit/scene';
 import type { Zoom } from '@/engine/edit/zoom';
 import { computeBounds, convertRectToQuad } from '@/engine/geometry/shapes';
-import { useLiveQuad, type DraftState } from '@/hooks/usePageGestures';
 import { pageColors } from '@/theme';
 import { HandleFrame } from './HandleFrame';
+import { useLiveQuad, type DraftState } from './usePageGestures';
 
 interface Props {
   scene: Scene;

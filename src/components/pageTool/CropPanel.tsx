@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ToolButton } from '@/components/common/ToolButton';
 import { FULL_RECT } from '@/engine/project/pages';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import { useAppNavigation } from '@/navigation/routes';
 import { PanelRow } from './PanelRow';
+import type { PageEditor } from './usePageEditor';
 
 export function CropPanel({ editor }: { editor: PageEditor }): ReactNode {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { Button } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useToastControls } from '@/contexts/ToastContext';
 import { listSourcePages, mapSourcePages } from '@/engine/project/pages';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import type { PageFilter } from '@/types/page';
 import { PanelRow } from './PanelRow';
+import type { PageEditor } from './usePageEditor';
 
 const FILTERS: PageFilter[] = ['original', 'bw', 'gray'];
 

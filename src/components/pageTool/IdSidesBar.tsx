@@ -5,10 +5,10 @@ import { Button } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useToastControls } from '@/contexts/ToastContext';
 import { separateIdSides } from '@/engine/project/arrangePages';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import { spacing, useColors } from '@/theme';
 import type { CompositePage } from '@/types/page';
 import { PanelRow } from './PanelRow';
+import type { PageEditor } from './usePageEditor';
 
 interface Props {
   editor: PageEditor;

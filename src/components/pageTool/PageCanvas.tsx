@@ -11,14 +11,14 @@ import { useEngine } from '@/contexts/AppContext';
 import { recordRedaction, type PagePreview } from '@/engine/edit/preview';
 import { computeScene, findEditableOverlay } from '@/engine/edit/scene';
 import { computeZoomOffset, panZoom } from '@/engine/edit/zoom';
-import type { PageEditor } from '@/hooks/usePageEditor';
-import { usePageGestures } from '@/hooks/usePageGestures';
 import type { Size } from '@/types/geometry';
 import { AccessibleScene } from './AccessibleScene';
 import { CropFrame } from './CropFrame';
 import { PageDrawing } from './PageDrawing';
 import { SelectionFrame } from './SelectionFrame';
 import { StraightenGrid } from './StraightenGrid';
+import type { PageEditor } from './usePageEditor';
+import { usePageGestures } from './usePageGestures';
 
 interface Props {
   editor: PageEditor;

@@ -15,9 +15,9 @@ import {
   createRotation,
   createScale,
 } from '@/engine/geometry/matrix';
-import { useLiveQuad, type DraftState } from '@/hooks/usePageGestures';
 import { pageColors } from '@/theme';
 import type { Quad } from '@/types/geometry';
+import { useLiveQuad, type DraftState } from './usePageGestures';
 
 interface OverlayProps {
   id: string;

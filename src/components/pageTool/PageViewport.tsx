@@ -6,12 +6,12 @@ import { Button } from '@/components/common/Button';
 import { LoadingView } from '@/components/common/LoadingView';
 import { MeasuredView } from '@/components/common/MeasuredView';
 import { StatusView } from '@/components/common/StatusView';
-import type { PageEditor } from '@/hooks/usePageEditor';
-import { usePagePreview } from '@/hooks/usePagePreview';
 import { useUnlockPages } from '@/hooks/useUnlockPages';
 import { radius, spacing, useColors } from '@/theme';
 import { getErrorCode } from '@/utils/errors';
 import { PageCanvas } from './PageCanvas';
+import type { PageEditor } from './usePageEditor';
+import { usePagePreview } from './usePagePreview';
 
 /** The area that shows one page, with its loading and error states. */
 export function PageViewport({ editor }: { editor: PageEditor }): ReactNode {

@@ -6,9 +6,9 @@ import { AppText } from '@/components/common/AppText';
 import { ToolButton } from '@/components/common/ToolButton';
 import { addRedaction } from '@/engine/edit/overlayEdits';
 import { createRedaction } from '@/engine/edit/overlayLayout';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import { PanelRow } from './PanelRow';
 import { SelectionPanel } from './SelectionPanel';
+import type { PageEditor } from './usePageEditor';
 
 export function RedactPanel({ editor }: { editor: PageEditor }): ReactNode {
   const { t } = useTranslation();

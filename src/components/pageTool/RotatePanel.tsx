@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ToolButton } from '@/components/common/ToolButton';
 import { rotatePage, straightenPage } from '@/engine/project/geometryEdits';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import { PanelRow } from './PanelRow';
 import { StraightenSlider } from './StraightenSlider';
+import type { PageEditor } from './usePageEditor';
 
 export function RotatePanel({ editor }: { editor: PageEditor }): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { computeSelectionFrame } from '@/engine/edit/dragTarget';
 import type { Zoom } from '@/engine/edit/zoom';
-import { useLiveQuad, type DraftState } from '@/hooks/usePageGestures';
 import type { Overlay } from '@/types/page';
 import { HandleFrame } from './HandleFrame';
+import { useLiveQuad, type DraftState } from './usePageGestures';
 
 interface Props {
   /** In scene coordinates. */

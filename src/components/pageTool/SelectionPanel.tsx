@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ToolButton } from '@/components/common/ToolButton';
 import { removeOverlay } from '@/engine/edit/overlayEdits';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import { PanelRow } from './PanelRow';
+import type { PageEditor } from './usePageEditor';
 
 interface Props {
   editor: PageEditor;

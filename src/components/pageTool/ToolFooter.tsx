@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ToolButton } from '@/components/common/ToolButton';
 import { TOOLS } from '@/engine/edit/scene';
-import type { PageEditor } from '@/hooks/usePageEditor';
 import { spacing, useColors } from '@/theme';
 import { AddPanel } from './AddPanel';
 import { CropPanel } from './CropPanel';
 import { FilterPanel } from './FilterPanel';
 import { RedactPanel } from './RedactPanel';
 import { RotatePanel } from './RotatePanel';
+import type { PageEditor } from './usePageEditor';
 
 const TOOL_VIEWS = {
   filter: { icon: Contrast, Panel: FilterPanel },

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
+import { BACKGROUND_COLORS } from '@/engine/photo/resizeForm';
 import { controlHeight, radius, spacing, useColors } from '@/theme';
-import { BACKGROUND_COLORS } from './resizeForm';
 
 interface Props {
   color: string;

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LimitField } from '@/components/common/LimitField';
 import { TextField } from '@/components/common/TextField';
-import { LimitField } from '@/components/export/LimitField';
 import { PresetField } from '@/components/presets/PresetField';
-import { DEFAULT_PHOTO_NAME } from '@/engine/photo/resizePhoto';
-import { spacing } from '@/theme';
-import { createFileName } from '@/utils/fileName';
-import { BackgroundField } from './BackgroundField';
 import {
   createPresetChanges,
   parseDimension,
   type ResizeForm,
   type ResizeFormChanges,
-} from './resizeForm';
+} from '@/engine/photo/resizeForm';
+import { DEFAULT_PHOTO_NAME } from '@/engine/photo/resizePhoto';
+import { spacing } from '@/theme';
+import { createFileName } from '@/utils/fileName';
+import { BackgroundField } from './BackgroundField';
 
 interface DimensionProps {
   label: string;

@@ -18,8 +18,8 @@ import {
   type CropFrame,
   type CropSizes,
 } from '@/engine/photo/cropFrame';
+import { computeCropLayout, type CropLayout } from '@/engine/photo/cropLayout';
 import type { Point, Size } from '@/types/geometry';
-import { computeCropLayout, type CropLayout } from './cropLayout';
 
 export interface CropProps {
   frame: CropFrame;

@@ -5,6 +5,13 @@ import { useToastControls } from '@/contexts/ToastContext';
 import type { ConvertedImage } from '@/engine/import/importImage';
 import { COVER_FRAME } from '@/engine/photo/cropFrame';
 import {
+  applyFormChanges,
+  createResizeOptions,
+  INITIAL_FORM,
+  type ResizeForm,
+  type ResizeFormChanges,
+} from '@/engine/photo/resizeForm';
+import {
   importWorkingPhoto,
   removeResizedPhoto,
   resizePhoto,
@@ -12,13 +19,6 @@ import {
 } from '@/engine/photo/resizePhoto';
 import { usePickPhoto, type PhotoPicking } from '@/hooks/usePickPhoto';
 import { getErrorCode } from '@/utils/errors';
-import {
-  applyFormChanges,
-  createResizeOptions,
-  INITIAL_FORM,
-  type ResizeForm,
-  type ResizeFormChanges,
-} from './resizeForm';
 
 export interface PhotoResize extends PhotoPicking {
   photo: ConvertedImage | null;

@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { StatusView } from '@/components/common/StatusView';
 import { LimitedAccessNotice } from '@/components/import/LimitedAccessNotice';
-import { useAddPagesActions } from '@/hooks/useAddPagesActions';
+import { useAddPagesActions } from '@/components/import/useAddPagesActions';
 import { spacing } from '@/theme';
 
 export function EmptyProjects(): ReactNode {

@@ -7,7 +7,7 @@ import {
   getDecidingBytes,
   getResultLimits,
   getResultStatus,
-} from '@/components/export/resultStatus';
+} from '@/engine/export/resultStatus';
 import { useFormatSize } from '@/hooks/useFormatSize';
 import { useJoinDetails } from '@/hooks/useJoinDetails';
 import type { ExportResult } from '@/types/export';

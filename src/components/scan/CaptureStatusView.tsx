@@ -11,8 +11,8 @@ import { Button } from '@/components/common/Button';
 import { StatusView } from '@/components/common/StatusView';
 import { useServices } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
-import type { Capture, CaptureStatus } from '@/hooks/useCapture';
 import type { Tone } from '@/theme';
+import type { Capture, CaptureStatus } from './useCapture';
 
 interface StatusContent {
   icon: LucideIcon;

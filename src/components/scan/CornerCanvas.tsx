@@ -3,10 +3,13 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import {
+  computePhotoLayout,
+  isValidOutline,
+} from '@/engine/edit/cornerGeometry';
 import { invertMatrix, transformQuad } from '@/engine/geometry/matrix';
 import type { Quad, Size } from '@/types/geometry';
 import type { SourcePage } from '@/types/page';
-import { computePhotoLayout, isValidOutline } from './cornerGeometry';
 import { CornerHandle } from './CornerHandle';
 import { CornerOutline } from './CornerOutline';
 import { Magnifier } from './Magnifier';

@@ -14,13 +14,13 @@ import { useToastControls } from '@/contexts/ToastContext';
 import { setPageCorners } from '@/engine/project/cornerEdits';
 import { rotatePage } from '@/engine/project/geometryEdits';
 import { detectPageCorners } from '@/engine/scan/detectPageCorners';
-import { useSourceImage } from '@/hooks/useSourceImage';
 import { spacing, useColors } from '@/theme';
 import type { Quad } from '@/types/geometry';
 import type { SourcePage } from '@/types/page';
 import type { PdfState } from '@/types/project';
 import { CornerCanvas } from './CornerCanvas';
 import { ResultPanel } from './ResultPanel';
+import { useSourceImage } from './useSourceImage';
 
 interface Props {
   pdfState: PdfState;

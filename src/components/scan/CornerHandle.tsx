@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { HANDLE_TARGET_SIZE, moveCorner } from '@/engine/edit/cornerGeometry';
 import type { Quad, Rect } from '@/types/geometry';
-import { HANDLE_TARGET_SIZE, moveCorner } from './cornerGeometry';
 
 /** One screen reader action moves a corner by this fraction of the photo. */
 const STEP = 0.02;

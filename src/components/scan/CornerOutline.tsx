@@ -5,9 +5,9 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { isValidOutline } from '@/engine/edit/cornerGeometry';
 import { lightColors, pageColors } from '@/theme';
 import type { Quad, Rect as PhotoRect } from '@/types/geometry';
-import { isValidOutline } from './cornerGeometry';
 
 const RING_RADIUS = 14;
 

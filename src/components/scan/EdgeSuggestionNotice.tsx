@@ -12,9 +12,9 @@ import {
   listSuggestedPhotos,
   revertSuggestions,
 } from '@/engine/project/edgeSuggestions';
-import { useEdgeDetection } from '@/hooks/useEdgeDetection';
 import { useUpdateProject } from '@/hooks/useProject';
 import type { Project } from '@/types/project';
+import { useEdgeDetection } from './useEdgeDetection';
 
 /** Looks for page edges in imported photos, and offers to flatten those that have them. */
 export function EdgeSuggestionNotice({

@@ -7,11 +7,11 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
-import { useSignatures } from '@/hooks/useSignatures';
 import { useAppNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme';
 import type { Signature } from '@/types/signature';
 import { SignatureCard } from './SignatureCard';
+import { useSignatures } from './useSignatures';
 
 interface Props {
   onSelect: (signature: Signature) => void;

@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
+import { useImportFiles } from '@/components/import/useImportFiles';
 import { useProjectStore, useServices } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
 import { MAX_PAGE_COUNT } from '@/engine/project/pages';
+import { useAppForeground } from '@/hooks/useAppForeground';
 import type { ScreenProps } from '@/navigation/routes';
 import type { PickedFile } from '@/services/pickers';
 import type { Project } from '@/types/project';
 import { createId } from '@/utils/createId';
 import { AppError, getErrorCode, type ErrorCode } from '@/utils/errors';
-import { useAppForeground } from './useAppForeground';
-import { useImportFiles } from './useImportFiles';
 import { useSavePhoto } from './useSavePhoto';
 
 /** What the Scanner screen explains while it has no photo to review. */

@@ -3,9 +3,9 @@ import { useCallback, useState } from 'react';
 import { exceedsMaxLength, type FieldValue } from '@/engine/pdf/form/formField';
 import { getFieldValue, setFieldValue } from '@/engine/pdf/form/formValues';
 import type { ProjectField } from '@/engine/pdf/form/listFormFields';
+import { useAutosave } from '@/hooks/useAutosave';
+import { useUpdateProject } from '@/hooks/useProject';
 import type { Project } from '@/types/project';
-import { useAutosave } from './useAutosave';
-import { useUpdateProject } from './useProject';
 
 interface FormDraft {
   getValue(field: ProjectField): FieldValue;

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useEngine, useImportStore } from '@/contexts/AppContext';
 import { detectPageCorners } from '@/engine/scan/detectPageCorners';
+import { useUpdateProject } from '@/hooks/useProject';
 import type { SourcePage } from '@/types/page';
 import type { Project } from '@/types/project';
-import { useUpdateProject } from './useProject';
 
 /** Photos per project update. Each update saves the record and renders the grid. */
 const BATCH_SIZE = 5;

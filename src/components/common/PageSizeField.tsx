@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '@/components/common/ChipGroup';
 import type { PageSize } from '@/types/export';
+import { ChipGroup } from './ChipGroup';
 
 const PAGE_SIZES: PageSize[] = ['A4', 'Letter', 'original'];
 

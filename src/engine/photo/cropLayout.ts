@@ -1,9 +1,5 @@
-import {
-  computeFrameRect,
-  type CropFrame,
-  type CropSizes,
-} from '@/engine/photo/cropFrame';
 import type { Rect, Size } from '@/types/geometry';
+import { computeFrameRect, type CropFrame, type CropSizes } from './cropFrame';
 
 const VIEWPORT_PADDING = 24;
 /** The view zooms in on a frame whose longer side would have fewer points. */

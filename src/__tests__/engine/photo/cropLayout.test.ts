@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { computeCropLayout } from '@/components/photoResize/cropLayout';
+import { computeCropLayout } from '@/engine/photo/cropLayout';
 import {
   cropFrameArbitrary,
   cropSizesArbitrary,

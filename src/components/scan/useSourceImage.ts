@@ -4,9 +4,9 @@ import { scaleToPixels } from '@/engine/geometry/shapes';
 import { createSourcePage } from '@/engine/project/pages';
 import { computePageLayout } from '@/engine/render/pageLayout';
 import { loadAndRenderPage } from '@/engine/render/renderPage';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import type { SourcePage } from '@/types/page';
 import type { PdfState } from '@/types/project';
-import { useAsyncValue } from './useAsyncValue';
 
 /** Enough detail for the magnifier, in a sixth of a full source's memory. */
 const MAX_IMAGE_DIMENSION = 1600;

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '@/components/common/ChipGroup';
-import { TextField } from '@/components/common/TextField';
 import { SIZE_UNITS } from '@/utils/byteSize';
 import {
   findLimitUnit,
@@ -9,6 +7,8 @@ import {
   replaceLimitUnit,
   type LimitInput,
 } from '@/utils/parseLimit';
+import { ChipGroup } from './ChipGroup';
+import { TextField } from './TextField';
 
 interface Props {
   value: LimitInput;

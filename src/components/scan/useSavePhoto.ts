@@ -1,3 +1,4 @@
+import { useImportFiles } from '@/components/import/useImportFiles';
 import { useEngine } from '@/contexts/AppContext';
 import { importImage } from '@/engine/import/importImage';
 import {
@@ -5,9 +6,8 @@ import {
   setPageCorners,
 } from '@/engine/project/cornerEdits';
 import { detectPageCorners } from '@/engine/scan/detectPageCorners';
+import { useUpdateProject } from '@/hooks/useProject';
 import type { PickedFile } from '@/services/pickers';
-import { useImportFiles } from './useImportFiles';
-import { useUpdateProject } from './useProject';
 
 /**
  * Returns a function that saves a camera photo with its detected corners, as

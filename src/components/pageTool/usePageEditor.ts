@@ -8,10 +8,10 @@ import {
   listSourcePages,
   updateSourcePage,
 } from '@/engine/project/pages';
+import { useProject, useUpdateProject } from '@/hooks/useProject';
 import type { Page, SourcePage } from '@/types/page';
 import type { Project } from '@/types/project';
 import { usePageHistory } from './usePageHistory';
-import { useProject, useUpdateProject } from './useProject';
 
 /** The state of the Page tool. Edits are saved at once. */
 export interface PageEditor {

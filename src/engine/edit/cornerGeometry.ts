@@ -1,16 +1,16 @@
+import type { Point, Quad, Rect, Size } from '@/types/geometry';
+import type { SourcePage } from '@/types/page';
+import { clampValue } from '@/utils/clampValue';
 import {
   composeMatrices,
   createRectTransform,
   transformQuad,
   type Matrix,
-} from '@/engine/geometry/matrix';
-import { convertRectToQuad, fitSizeInRect } from '@/engine/geometry/shapes';
-import { createSourcePage, FULL_RECT } from '@/engine/project/pages';
-import { computePageGeometry } from '@/engine/render/pageGeometry';
-import { isConvexQuad } from '@/engine/scan/isConvexQuad';
-import type { Point, Quad, Rect, Size } from '@/types/geometry';
-import type { SourcePage } from '@/types/page';
-import { clampValue } from '@/utils/clampValue';
+} from '../geometry/matrix';
+import { convertRectToQuad, fitSizeInRect } from '../geometry/shapes';
+import { createSourcePage, FULL_RECT } from '../project/pages';
+import { computePageGeometry } from '../render/pageGeometry';
+import { isConvexQuad } from '../scan/isConvexQuad';
 
 export const HANDLE_TARGET_SIZE = 48;
 const MIN_SIDE_LENGTH = 12;

@@ -3,8 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { useFormatSize } from '@/hooks/useFormatSize';
 import { spacing, type Tone } from '@/theme';
 import {
@@ -12,6 +10,8 @@ import {
   type SizeLimits,
   type SizeStatus,
 } from '@/utils/byteSize';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { SizeGauge } from './SizeGauge';
 
 const STATUS_TONES: Record<SizeStatus, Tone> = {

@@ -7,7 +7,7 @@ import {
   renderPreview,
   type PagePreview,
 } from '@/engine/edit/preview';
-import { useAsyncValue } from './useAsyncValue';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import type { PageEditor } from './usePageEditor';
 
 interface PagePreviewState {

@@ -1,8 +1,3 @@
-import { COVER_FRAME, type CropFrame } from '@/engine/photo/cropFrame';
-import {
-  isPhotoDimension,
-  type ResizeOptions,
-} from '@/engine/photo/resizePhoto';
 import type { Size } from '@/types/geometry';
 import type { Preset } from '@/types/preset';
 import {
@@ -11,6 +6,8 @@ import {
   type LimitInput,
 } from '@/utils/parseLimit';
 import { parseInteger } from '@/utils/parseNumber';
+import { COVER_FRAME, type CropFrame } from './cropFrame';
+import { isPhotoDimension, type ResizeOptions } from './resizePhoto';
 
 /** The backgrounds that identity photos are asked to have. */
 export const BACKGROUND_COLORS = [
