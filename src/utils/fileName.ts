@@ -6,9 +6,10 @@ const MAX_CHARACTER_COUNT = 100;
 const MAX_BYTE_COUNT = 255;
 const DEFAULT_BASE_NAME = 'document';
 
-const ILLEGAL_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\p{Bidi_Control}]/gu;
-/** A leading dot would hide the file. */
-const LEADING_PADDING = /^[\s.]+/;
+const ILLEGAL_CHARACTERS =
+  /[/\\:*?"<>|\p{Cc}\p{Cs}\p{Bidi_Control}\u00ad\u200b\u2060]/gu;
+/** A leading dot would hide the file, and format characters are invisible. */
+const LEADING_PADDING = /^[\s.\p{Cf}]+/u;
 const TRAILING_PADDING_AND_EXTENSIONS = /(\.pdf|\.jpe?g|[\s.])+$/i;
 
 function countBytes(text: string): number {

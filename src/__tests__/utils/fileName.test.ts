@@ -29,14 +29,18 @@ test.each([
   'Visa.pdf.pdf',
   'Visa.jpeg',
   'Visa.',
+  'Visa.pdf\u200B',
   '../.Visa',
 ])('reduces %j to Visa.pdf', name => {
   expect(createFileName(name, '', 'pdf')).toBe('Visa.pdf');
 });
 
-test.each(['', '  ', '???', '.pdf'])('uses fallbackName for %j', name => {
-  expect(createFileName(name, 'Bank: May', 'pdf')).toBe('Bank May.pdf');
-});
+test.each(['', '  ', '???', '.pdf', '\u200B\u200D'])(
+  'uses fallbackName for %j',
+  name => {
+    expect(createFileName(name, 'Bank: May', 'pdf')).toBe('Bank May.pdf');
+  },
+);
 
 test('uses a default name when fallbackName is empty too', () => {
   expect(createFileName('', '***', 'jpg')).toBe('document.jpg');
