@@ -6,10 +6,15 @@ import type { PdfSource } from '@/types/project';
 import { AppError } from '@/utils/errors';
 import type { EngineContext } from '../context';
 import { inspectPdf } from '../pdf/inspectPdf';
+import { listKeywordOffsets } from '../pdf/parse/keywordOffsets';
+import { MAX_PARSE_BYTES } from '../pdf/parse/loadParsedPdf';
 import { unlockPdf, type RequestPassword } from '../pdf/unlockPdf';
 import { createSourcePage } from '../project/pages';
 
 const MAX_PDF_BYTES = 300_000_000;
+/** A rasteriser searches no further for the header. */
+const MAX_HEADER_OFFSET = 1024;
+const MAX_PREFIX_BYTES = 65_536;
 
 export interface ImportedPdf {
   source: PdfSource;
@@ -23,6 +28,24 @@ function assertPdfSize(bytes: number): void {
       'file-too-large',
       `PDF size ${bytes} exceeds MAX_PDF_BYTES ${MAX_PDF_BYTES}`,
     );
+  }
+}
+
+/** A web server can send text before `%PDF-`. */
+async function removeBytesBeforeHeader(
+  { fileSystem }: EngineContext,
+  path: string,
+): Promise<void> {
+  const [headerOffset = 0] = listKeywordOffsets(
+    await fileSystem.readFileHeader(path, MAX_PREFIX_BYTES),
+    '%PDF-',
+  );
+  if (
+    headerOffset > MAX_HEADER_OFFSET &&
+    (await fileSystem.getFileSize(path)) <= MAX_PARSE_BYTES
+  ) {
+    const bytes = await fileSystem.readFile(path);
+    await fileSystem.writeFile(path, bytes.slice(headerOffset));
   }
 }
 
@@ -70,7 +93,7 @@ async function readStoredPdf(
   };
 }
 
-/** Stores `file` unchanged as a source. A refused file leaves nothing behind. */
+/** Stores `file` as a source. A refused file leaves nothing behind. */
 export async function importPdf(
   context: EngineContext,
   file: PickedFile,
@@ -84,6 +107,7 @@ export async function importPdf(
   const localPath = await file.getLocalCopy();
   try {
     await fileSystem.moveFile(localPath, path);
+    await removeBytesBeforeHeader(context, path);
     return await readStoredPdf(context, sourcePath, file.name, requestPassword);
   } catch (error) {
     passwords.delete(sourcePath);

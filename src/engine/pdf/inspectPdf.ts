@@ -1,4 +1,4 @@
-import { PDFDict, PDFName } from '@cantoo/pdf-lib';
+import { PDFArray, PDFDict, PDFName } from '@cantoo/pdf-lib';
 import type { PdfInfo } from '@/services/pdfRasterizer';
 import { resolveDataPath } from '@/storage/paths';
 import type { Size } from '@/types/geometry';
@@ -10,7 +10,7 @@ import {
   assertSamePages,
   assertSeparateContent,
 } from './copy/copyChecks';
-import { decodeLatin1, getDict, getEntry, getName } from './objects';
+import { decodeLatin1, getDict, getEntry, getName, listItems } from './objects';
 import {
   loadParsedPdf,
   MAX_PARSE_BYTES,
@@ -68,7 +68,12 @@ function hasSignedField({ catalog }: ParsedPdf): boolean {
 
 /** A rasteriser shows such a page as blank instead of failing. */
 function isContentMissing({ dict }: ParsedPage): boolean {
-  return dict.has(PDFName.Contents) && getEntry(dict, 'Contents') === undefined;
+  const contents = getEntry(dict, 'Contents');
+  const hasReference =
+    contents instanceof PDFArray
+      ? contents.size() > 0
+      : dict.has(PDFName.Contents);
+  return hasReference && listItems(contents).length === 0;
 }
 
 async function inspectParsedPdf(
@@ -82,9 +87,10 @@ async function inspectParsedPdf(
   }
   assertSamePages(pdf, info);
   assertSeparateContent(pdf);
-  const pageSizes = pdf.pages.map((page, pageIndex): Size | null =>
-    info.pageSizes[pageIndex] && !isContentMissing(page) ? page.size : null,
-  );
+  const pageSizes = info.pageSizes.map((size, pageIndex): Size | null => {
+    const page = pdf.pages[pageIndex];
+    return size && !isContentMissing(page) ? page.size : null;
+  });
   await assertCopyable(
     context,
     source,

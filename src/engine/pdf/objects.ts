@@ -3,6 +3,7 @@ import {
   PDFArray,
   PDFDict,
   PDFHexString,
+  PDFInvalidObject,
   PDFName,
   PDFNumber,
   PDFRawStream,
@@ -17,12 +18,22 @@ type OptionalDict = PDFDict | undefined;
 
 const DECODE_CHUNK_BYTES = 8192;
 const MAX_DECODED_BYTES = 30_000_000;
+const UTF8_BYTE_ORDER_MARK = '\xef\xbb\xbf';
+
+/** A PDF reader may still show an object that pdf-lib cannot parse, so it does not count as absent. */
+export function assertParsed(object: PDFObject | undefined): void {
+  if (object instanceof PDFInvalidObject) {
+    throw new SyntaxError('A referenced object cannot be parsed');
+  }
+}
 
 export function getEntry(
   dict: OptionalDict,
   key: string,
 ): PDFObject | undefined {
-  return dict?.lookup(PDFName.of(key));
+  const entry = dict?.lookup(PDFName.of(key));
+  assertParsed(entry);
+  return entry;
 }
 
 export function getDict(dict: OptionalDict, key: string): OptionalDict {
@@ -46,9 +57,14 @@ export function getName(dict: OptionalDict, key: string): string | undefined {
 }
 
 export function decodeText(object: PDFObject | undefined): string | undefined {
-  return object instanceof PDFString || object instanceof PDFHexString
-    ? object.decodeText()
-    : undefined;
+  if (!(object instanceof PDFString || object instanceof PDFHexString)) {
+    return undefined;
+  }
+  // pdf-lib does not recognise the UTF-8 strings of PDF 2.0.
+  const text = object.decodeText();
+  return text.startsWith(UTF8_BYTE_ORDER_MARK)
+    ? new TextDecoder().decode(object.asBytes())
+    : text;
 }
 
 export function getText(dict: OptionalDict, key: string): string | undefined {
@@ -58,9 +74,11 @@ export function getText(dict: OptionalDict, key: string): string | undefined {
 /** Resolves the items of an array. Any other object counts as an array of one. */
 export function listItems(object: PDFObject | undefined): PDFObject[] {
   if (object instanceof PDFArray) {
-    return object
+    const items = object
       .asArray()
       .flatMap((_item, index) => object.lookup(index) ?? []);
+    items.forEach(assertParsed);
+    return items;
   }
   return object ? [object] : [];
 }

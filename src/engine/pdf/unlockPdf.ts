@@ -1,3 +1,4 @@
+import { pdfDocEncodingDecode } from '@cantoo/pdf-lib';
 import type { PdfInfo } from '@/services/pdfRasterizer';
 import { resolveDataPath } from '@/storage/paths';
 import { getErrorCode } from '@/utils/errors';
@@ -6,10 +7,31 @@ import type { EngineContext } from '../context';
 /** Resolves to the next password to try, or to null to give up. */
 export type RequestPassword = (isRetry: boolean) => Promise<string | null>;
 
-/** Keyboards can type an accent as a separate mark, or a digit at full width. */
-function findNormalizedVariant(password: string | null): string | null {
-  const normalized = password?.normalize('NFKC') ?? null;
-  return normalized === password ? null : normalized;
+/** Indexed by byte. */
+const PDF_DOC_CHARACTERS = pdfDocEncodingDecode(
+  Uint8Array.from({ length: 256 }, (_value, byte) => byte),
+);
+
+/** Older files hash a password in PDFDocEncoding, which has € and š where Latin-1 has control codes. */
+function convertToPdfDocEncoding(password: string): string {
+  return password.replace(/[^ -~]/g, character => {
+    const byte = PDF_DOC_CHARACTERS.indexOf(character);
+    return byte === -1 ? character : String.fromCharCode(byte);
+  });
+}
+
+/**
+ * Starts with `typedPassword` itself. Pasting adds outer spaces, and keyboards
+ * can type an accent as a separate mark or a digit at full width.
+ */
+function listPasswordVariants(typedPassword: string): string[] {
+  const variants = [typedPassword, typedPassword.trim()].flatMap(password => [
+    password,
+    password.normalize('NFKC'),
+    password.normalize('NFD'),
+    convertToPdfDocEncoding(password.normalize('NFC')),
+  ]);
+  return [...new Set(variants)];
 }
 
 /**
@@ -22,8 +44,10 @@ export async function unlockPdf(
   requestPassword: RequestPassword,
 ): Promise<PdfInfo> {
   const path = resolveDataPath(fileSystem, sourcePath);
-  let password: string | null = null;
+  const candidates: string[] = [];
   while (true) {
+    // The first attempt has no password.
+    const password = candidates.shift() ?? null;
     try {
       const info = await pdfRasterizer.getPdfInfo(path, password);
       if (password !== null) {
@@ -35,11 +59,14 @@ export async function unlockPdf(
       if (code !== 'password-required' && code !== 'incorrect-password') {
         throw error;
       }
-      password =
-        findNormalizedVariant(password) ??
-        (await requestPassword(code === 'incorrect-password'));
-      if (password === null) {
-        throw error;
+      if (candidates.length === 0) {
+        const typedPassword = await requestPassword(
+          code === 'incorrect-password',
+        );
+        if (typedPassword === null) {
+          throw error;
+        }
+        candidates.push(...listPasswordVariants(typedPassword));
       }
     }
   }

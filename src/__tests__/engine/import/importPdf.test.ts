@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { PDFName, PDFRef } from '@cantoo/pdf-lib';
 import { importPdf } from '@/engine/import/importPdf';
 import { createPickedFile } from '@dev/shared/pickedFile';
@@ -91,13 +92,30 @@ test('opens a file that has only an owner password', async () => {
   expect(source).toMatchObject({ requiresPassword: false, isParseable: true });
 });
 
-test('accepts a password typed with combining accents', async () => {
+test.each([
+  ['typed with combining accents', 'caf\u00e9', 'cafe\u0301'],
+  ['pasted with outer spaces', 'secret', ' secret\n'],
+  ['that has outer spaces', ' secret ', ' secret '],
+])('accepts a password %s', async (_description, password, typedPassword) => {
   const { source } = await importBytes(
-    await createEncryptedPdf(['One'], 'caf\u00e9'),
-    'cafe\u0301',
+    await createEncryptedPdf(['One'], password),
+    typedPassword,
   );
 
   expect(source.requiresPassword).toBe(true);
+});
+
+// Written by `qpdf --encrypt`, since pdf-lib cannot encode these passwords.
+test.each([
+  ['revision3-utf8.pdf', 'пароль'],
+  ['revision4-pdfDocEncoding.pdf', 'Miloš€'],
+  ['revision5-decomposed.pdf', 'caf\u00e9'],
+])('keeps the text of %s, whose password is %s', async (fileName, password) => {
+  const bytes = readFileSync(`test/fixtures/encrypted/${fileName}`);
+
+  const { source } = await importBytes(new Uint8Array(bytes), password);
+
+  expect(source).toMatchObject({ requiresPassword: true, isParseable: true });
 });
 
 test('skips a page that cannot be loaded', async () => {

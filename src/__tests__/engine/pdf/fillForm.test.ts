@@ -98,6 +98,12 @@ describe('a flattened form', () => {
     },
   );
 
+  test('shows a pasted control character as a space', async () => {
+    const { text } = await readFlattenedPage({ fullName: 'Ada\vLovelace' });
+
+    expect(text).toContain('Ada Lovelace');
+  });
+
   test('wraps a multiline field', async () => {
     const { text } = await readFlattenedPage({
       address: `${'Long Street '.repeat(4)}\nNairobi`,

@@ -26,6 +26,8 @@ import { readTextStyle } from './textStyle';
 
 /** Between a field's border and its text. */
 const TEXT_PADDING_PT = 1.5;
+/** Fonts have no glyph for them. */
+const CONTROL_CHARACTERS = /(?!\n)\p{Cc}/gu;
 
 export function getCurrentValue(
   { editedValues }: CopyContext,
@@ -65,7 +67,7 @@ function formatFieldText(field: FormField, value: FieldValue): string {
   if (field.kind === 'choice') {
     return listSelectedLabels(field, value).join('\n');
   }
-  const text = String(value).normalize().replaceAll('\t', ' ');
+  const text = String(value).normalize().replace(CONTROL_CHARACTERS, ' ');
   if (hasFlag(field, 'password')) {
     return '*'.repeat(splitCharacters(text).length);
   }

@@ -1,7 +1,6 @@
 import {
   PDFArray,
   PDFDict,
-  PDFInvalidObject,
   PDFName,
   PDFNull,
   PDFRawStream,
@@ -12,7 +11,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { composeMatrices, type Matrix } from '../../geometry/matrix';
 import { convertToPdfMatrix, getMatrix } from '../coordinates';
-import { getDict, getName } from '../objects';
+import { assertParsed, getDict, getName } from '../objects';
 import {
   analyzeContent,
   getOwnDict,
@@ -134,11 +133,7 @@ export class ResourceCopier {
     if (object instanceof PDFDict || object instanceof PDFRawStream) {
       return this.copyDictOrStream(object);
     }
-    if (object instanceof PDFInvalidObject) {
-      throw new SyntaxError(
-        'A page references an object that cannot be parsed',
-      );
-    }
+    assertParsed(object);
     return object;
   }
 

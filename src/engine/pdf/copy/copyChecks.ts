@@ -21,16 +21,22 @@ export function assertSamePages(
   { pages }: ParsedPdf,
   { pageSizes }: PdfInfo,
 ): void {
-  if (pages.length !== pageSizes.length) {
+  // A page tree whose /Count is too high gives `pageSizes` trailing nulls.
+  if (pages.length > pageSizes.length) {
     throw new Error(
       `Parsed ${pages.length} pages, but pageSizes has ${pageSizes.length}`,
     );
   }
   pageSizes.forEach((size, pageIndex) => {
-    const parsedSize = pages[pageIndex].size;
-    const ratio = size
-      ? (size.width * parsedSize.height) / (size.height * parsedSize.width)
-      : 1;
+    if (!size) {
+      return;
+    }
+    const page = pages[pageIndex];
+    if (!page || page.dict.keys().length === 0) {
+      throw new Error(`Only the rasteriser can read pageIndex ${pageIndex}`);
+    }
+    const ratio =
+      (size.width * page.size.height) / (size.height * page.size.width);
     if (!(Math.abs(ratio - 1) <= ASPECT_RATIO_TOLERANCE)) {
       throw new Error(
         `The aspect ratios of pageIndex ${pageIndex} differ by a factor of ${ratio}`,

@@ -2,10 +2,13 @@ import { PDFDocument, type PDFDict } from '@cantoo/pdf-lib';
 import { resolveDataPath } from '@/storage/paths';
 import type { PdfSource } from '@/types/project';
 import { AppError } from '@/utils/errors';
+import { sumValues } from '@/utils/sumValues';
 import type { EngineContext } from '../../context';
 import type { Widget } from '../form/formField';
 import { parseWidgets } from '../form/parseWidgets';
-import { getDict } from '../objects';
+import { decodeLatin1, getDict } from '../objects';
+import { assertNoRestoredObject } from './crossReferences';
+import { inlineStreamLengths } from './inlineStreamLengths';
 import { parsePages, type ParsedPage } from './parsePages';
 import { repairDecryptedStrings } from './repairDecryptedStrings';
 
@@ -31,15 +34,32 @@ interface CacheEntry {
 /** Oldest first. Sources never change, so an entry cannot become stale. */
 const cacheByContext = new WeakMap<EngineContext, CacheEntry[]>();
 
+async function loadDocument(
+  bytes: Uint8Array,
+  password: string,
+): Promise<PDFDocument> {
+  const options = { updateMetadata: false, parseSpeed: OBJECTS_PER_TICK };
+  try {
+    return await PDFDocument.load(bytes, { ...options, password });
+  } catch (error) {
+    // Below encryption revision 6, pdf-lib takes each character as one byte.
+    const utf8Password = decodeLatin1(new TextEncoder().encode(password));
+    if (utf8Password === password) {
+      throw error;
+    }
+    return PDFDocument.load(bytes, { ...options, password: utf8Password });
+  }
+}
+
 async function parsePdf(
   bytes: Uint8Array,
   password: string,
 ): Promise<ParsedPdf> {
-  const { catalog, context } = await PDFDocument.load(bytes, {
+  assertNoRestoredObject(bytes);
+  const { catalog, context } = await loadDocument(
+    inlineStreamLengths(bytes),
     password,
-    updateMetadata: false,
-    parseSpeed: OBJECTS_PER_TICK,
-  });
+  );
   if (context.isDecrypted) {
     await repairDecryptedStrings(context);
   }
@@ -50,10 +70,6 @@ async function parsePdf(
     pages,
     widgets: parseWidgets(pages),
   };
-}
-
-function sumSourceBytes(entries: CacheEntry[]): number {
-  return entries.reduce((total, entry) => total + entry.source.bytes, 0);
 }
 
 /** Parses `source`, or reuses a recent parse. The cache holds files of `MAX_PARSE_BYTES` in total. */
@@ -79,7 +95,7 @@ export async function loadParsedPdf(
     passwords.get(source.path) ?? '',
   );
   cache.push({ source, pdf });
-  while (sumSourceBytes(cache) > MAX_PARSE_BYTES) {
+  while (sumValues(cache.map(entry => entry.source.bytes)) > MAX_PARSE_BYTES) {
     cache.shift();
   }
   return pdf;
