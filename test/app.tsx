@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { createProject } from '@/engine/project/createProject';
 import { createRepository } from '@/storage/repository';
 import type { Project } from '@/types/project';
@@ -15,6 +16,15 @@ export async function launchApp(services: TestServices): Promise<void> {
 export async function restartApp(services: TestServices): Promise<void> {
   screen.unmount();
   await launchApp(services);
+}
+
+/** Calls the AppState listeners that are still subscribed. */
+export function changeAppState(state: AppStateStatus): void {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const subscribedCalls = calls.filter(
+    (_call, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  act(() => subscribedCalls.forEach(([, listener]) => listener(state)));
 }
 
 /** Waits until the button is enabled, then presses it. */

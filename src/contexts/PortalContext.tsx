@@ -26,12 +26,18 @@ export function PortalHost({ children }: PropsWithChildren): ReactNode {
   const [layers, setLayers] = useState<Layers>(new Map());
   return (
     <PortalContext value={setLayers}>
-      <View style={styles.content} aria-hidden={layers.size > 0}>
+      {/* A change of aria-hidden on a flattened view detaches and reattaches its native children. */}
+      <View
+        collapsable={false}
+        style={styles.content}
+        aria-hidden={layers.size > 0}
+      >
         {children}
       </View>
       {[...layers].map(([id, layer], index) => (
         <View
           key={id}
+          collapsable={false}
           style={StyleSheet.absoluteFill}
           aria-hidden={index < layers.size - 1}
         >

@@ -3,6 +3,7 @@ import { useServices } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
 import type { OutputMimeType } from '@/services/fileOutput';
 import { getErrorCode } from '@/utils/errors';
+import { useExclusiveAction } from './useExclusiveAction';
 
 interface FileOutputActions {
   shareFiles(): void;
@@ -42,9 +43,11 @@ export function useFileOutput(
   }
 
   return {
-    shareFiles: () =>
-      fileOutput.shareFiles(paths, mimeType).catch(showOutputError),
-    saveToFiles: () => saveToFiles().catch(showOutputError),
-    saveToPhotos: () => saveToPhotos().catch(showOutputError),
+    shareFiles: useExclusiveAction(
+      () => fileOutput.shareFiles(paths, mimeType),
+      showOutputError,
+    ),
+    saveToFiles: useExclusiveAction(saveToFiles, showOutputError),
+    saveToPhotos: useExclusiveAction(saveToPhotos, showOutputError),
   };
 }

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
 import type { PickedFile } from '@/services/pickers';
+import { useExclusiveAction } from './useExclusiveAction';
 
-export interface PhotoPicking {
+export interface PhotoImport {
   isImporting: boolean;
   pickPhoto(): void;
 }
@@ -11,25 +12,19 @@ export interface PhotoPicking {
 /** Opens the picker for one photo, passes it to `importPhoto` and shows any failure. */
 export function usePickPhoto(
   importPhoto: (file: PickedFile) => Promise<void>,
-): PhotoPicking {
+): PhotoImport {
   const { photoPicker } = useServices();
   const { showError, hideToast } = useToastControls();
   const [isImporting, setIsImporting] = useState(false);
 
-  async function pickPhoto(): Promise<void> {
+  const pickPhoto = useExclusiveAction(async () => {
     hideToast();
-    try {
-      const [file] = await photoPicker.pickPhotos({ allowMultiple: false });
-      if (file) {
-        setIsImporting(true);
-        await importPhoto(file);
-      }
-    } catch (error) {
-      showError(error);
-    } finally {
-      setIsImporting(false);
+    const [file] = await photoPicker.pickPhotos({ allowMultiple: false });
+    if (file) {
+      setIsImporting(true);
+      await importPhoto(file).finally(() => setIsImporting(false));
     }
-  }
+  }, showError);
 
   return { isImporting, pickPhoto };
 }

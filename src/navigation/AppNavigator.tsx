@@ -11,8 +11,8 @@ import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { CornersScreen } from '@/screens/CornersScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
-import { ExportScreen } from '@/screens/ExportScreen';
 import { ExportPreviewScreen } from '@/screens/ExportPreviewScreen';
+import { ExportScreen } from '@/screens/ExportScreen';
 import { FormFillScreen } from '@/screens/FormFillScreen';
 import { NewSignatureScreen } from '@/screens/NewSignatureScreen';
 import { PageToolScreen } from '@/screens/PageToolScreen';
@@ -46,7 +46,13 @@ export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer theme={theme} direction={direction}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // iOS 26 otherwise goes back on any horizontal drag, such as a pan of a zoomed preview.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="FormFill" component={FormFillScreen} />

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
@@ -22,6 +23,9 @@ import { useProject } from '@/hooks/useProject';
 import { useUnlockPages } from '@/hooks/useUnlockPages';
 import type { ScreenProps } from '@/navigation/routes';
 
+/** In a narrower window, icons would make the two footer buttons stack in most languages. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
 export function EditorScreen({
   navigation,
   route,
@@ -34,6 +38,7 @@ export function EditorScreen({
   const [modal, setModal] = useState<'addPages' | 'rename' | null>(null);
   const { mode } = selection;
   const isEmpty = project.pages.length === 0;
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   const unlockProject = useEffectEvent(() => unlockPages(project.pages));
   useEffect(() => unlockProject(), []);
@@ -75,13 +80,13 @@ export function EditorScreen({
       <ButtonRow>
         <Button
           variant={isEmpty ? 'primary' : 'secondary'}
-          icon={Plus}
+          icon={hasIcons ? Plus : undefined}
           label={t('editor.addPages')}
           onPress={() => setModal('addPages')}
         />
         {!isEmpty && (
           <Button
-            icon={Upload}
+            icon={hasIcons ? Upload : undefined}
             label={t('editor.export')}
             onPress={() =>
               unlockPages(project.pages, () =>

@@ -1,7 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
@@ -47,11 +46,6 @@ export function FormFillScreen({
   });
   const hasFailed = error !== undefined;
 
-  const showOnPage = useCallback((field: ProjectField) => {
-    Keyboard.dismiss();
-    setExcerptField(field);
-  }, []);
-
   const footer = fields && (
     <>
       {invalidField && (
@@ -95,7 +89,7 @@ export function FormFillScreen({
           fields={fields}
           getValue={getValue}
           onChange={setValue}
-          onShowOnPage={showOnPage}
+          onShowOnPage={setExcerptField}
         />
       )}
       {excerptField && (

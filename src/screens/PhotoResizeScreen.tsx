@@ -20,7 +20,7 @@ export function PhotoResizeScreen(): ReactNode {
       <ResizeResultStep
         result={result}
         bytesPerMegabyte={form.preset?.bytesPerMegabyte}
-        onChangeOptions={photoResize.withdrawResult}
+        onChangeOptions={photoResize.clearResult}
       />
     );
   }

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { loadStoredProjects, pressButton } from '@test/app';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { changeAppState, loadStoredProjects, pressButton } from '@test/app';
 import { chooseOption } from '@test/export';
 import {
   createFormDocument,
@@ -84,6 +85,19 @@ test.each(['Done', 'Back'])(
   },
 );
 
+test('leaving the app saves text that was just typed', async () => {
+  await openForm();
+  const setItem = jest.spyOn(services.keyValueStore, 'setItem');
+
+  typeAnswer('Full name', 'Ọlá');
+  changeAppState('background');
+
+  expect(setItem).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.stringContaining('Ọlá'),
+  );
+});
+
 test('selects several options of a list box', async () => {
   const list = document.getForm().createOptionList('languages');
   list.addOptions(['Arabic', 'French', 'Swahili']);
@@ -118,6 +132,28 @@ describe('text over the maximum length', () => {
       screen.getByText('Too long. This field holds 6 characters.'),
     ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  test('is announced to a screen reader', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Too long. This field holds 6 characters.',
+    );
+  });
+
+  test('makes the swipe-back gesture ask before discarding it', async () => {
+    fireEvent(screen.getByLabelText('Postcode'), 'nativeDismissCancelled', {
+      nativeEvent: { dismissCount: 1 },
+    });
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('the question closes the keyboard, which would cover its buttons', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Back');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('is the only answer that Back discards, after a question', async () => {

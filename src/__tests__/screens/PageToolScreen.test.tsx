@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { combineIdSides } from '@/engine/project/arrangePages';
 import {
   launchEditor,
@@ -7,6 +7,7 @@ import {
   storeColorProject,
   storeProject,
 } from '@test/app';
+import { storeLongProject } from '@test/capture';
 import { chooseOption } from '@test/export';
 import {
   dragOnPage,
@@ -172,4 +173,33 @@ test('a page that fails to render can be tried again', async () => {
   await waitForPage();
 
   expect(screen.getByRole('img', { name: 'Page 1' })).toBeOnTheScreen();
+});
+
+test('Undo never deletes a page that the toast of the Editor restored', async () => {
+  await launchEditor(services, project);
+  await pressButton('Delete pages');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Page 3' }));
+  await pressButton('Delete 1 page');
+  await pressButton('Page 1');
+  await screen.findByText('Page 1 of 2');
+
+  fireEvent.press(screen.getByText('Undo'));
+
+  expect(screen.getByText('Page 1 of 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Undo')).toBeDisabled();
+});
+
+test('Separate is refused in a project of 200 pages', async () => {
+  const longProject = await storeLongProject(services, 201);
+  const pages = combineIdSides(longProject.pages, 'page-0', 'page-1');
+  await launchEditor(
+    services,
+    await storeProject(services, { ...longProject, name: 'Full', pages }),
+  );
+  fireEvent.press(screen.getByLabelText('Page 1'));
+
+  fireEvent.press(await screen.findByText('Separate'));
+
+  expect(screen.getByText(/holds up to 200 pages/)).toBeOnTheScreen();
+  expect(screen.getByText('Page 1 of 200')).toBeOnTheScreen();
 });

@@ -173,3 +173,29 @@ test('a damaged photo gets a message and leaves the current one', async () => {
   ).toBeOnTheScreen();
   expect(getColorName((await resizeAndShare()).bitmap, 0.3, 0.3)).toBe('red');
 });
+
+test.each([
+  ['Share', 'shareFiles'],
+  ['Save to Files', 'saveToFiles'],
+  ['Save to Photos', 'saveToPhotos'],
+])('a double tap on %s calls %s once', async (buttonName, methodName) => {
+  services.fileOutput[methodName].mockReturnValue(new Promise(() => {}));
+  await pressButton('Resize');
+
+  await pressButton(buttonName);
+  await pressButton(buttonName);
+
+  expect(services.fileOutput[methodName]).toHaveBeenCalledTimes(1);
+});
+
+test('a resize writes no file after its screen has unmounted', async () => {
+  const writeFile = jest.spyOn(services.fileSystem, 'writeFile');
+  jest.useFakeTimers();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Resize' }));
+  screen.unmount();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+
+  expect(writeFile).not.toHaveBeenCalled();
+});

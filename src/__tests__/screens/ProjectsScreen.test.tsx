@@ -7,6 +7,7 @@ import {
   restartApp,
   storeColorProject,
 } from '@test/app';
+import { createColorFile } from '@test/capture';
 import { createSolidImage } from '@test/fixtures/images';
 import { createTestServices } from '@test/testServices';
 
@@ -118,4 +119,31 @@ test('recovers through Try again when storage fails at launch', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
+});
+
+test('a double tap on Import photos opens one picker', async () => {
+  services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await launchApp(services);
+
+  await pressButton('Import photos');
+  await pressButton('Import photos');
+
+  expect(services.photoPicker.pickPhotos).toHaveBeenCalledTimes(1);
+});
+
+test('an open sheet does not cover the Editor that a slow import opens', async () => {
+  let resolvePicker;
+  services.photoPicker.pickPhotos.mockReturnValue(
+    new Promise(resolve => (resolvePicker = resolve)),
+  );
+  await storeColorProject(services, ['red']);
+  await launchApp(services);
+  await pressButton('New document');
+  await pressButton('Import photos');
+  await pressButton('New document');
+
+  resolvePicker([await createColorFile(services, 'blue')]);
+
+  expect(await screen.findByText('Add pages')).toBeOnTheScreen();
+  expect(screen.queryByText('Import photos')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -18,6 +19,7 @@ export function Dialog({
   onClose,
   children,
 }: PropsWithChildren<Props>): ReactNode {
+  useAnnouncement(title);
   return (
     <ModalLayer position="center" onClose={onClose}>
       <Card role="dialog" isPadded={false} style={styles.dialog}>

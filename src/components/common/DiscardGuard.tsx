@@ -4,11 +4,10 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /**
- * Asks before the header's or Android's Back discards unsaved work. After
+ * Asks before Back or the iOS swipe-back gesture discards unsaved work. After
  * saving, leave with `navigation.pop()`, which passes without the question.
  */
 export function DiscardGuard({
@@ -16,14 +15,15 @@ export function DiscardGuard({
 }: {
   hasChanges: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
   );
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK') {
+    // native-stack reports a swipe as a POP with a target; `navigation.pop()` sets none.
+    const isSwipeBack = action.type === 'POP' && action.target !== undefined;
+    if (action.type === 'GO_BACK' || isSwipeBack) {
       setPendingAction(action);
     } else {
       navigation.dispatch(action);
@@ -32,11 +32,7 @@ export function DiscardGuard({
 
   return (
     pendingAction && (
-      <ConfirmDialog
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
+      <DiscardDialog
         onConfirm={() => navigation.dispatch(pendingAction)}
         onClose={() => setPendingAction(null)}
       />

@@ -1,7 +1,7 @@
 import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices, useSettingsStore } from '@/contexts/AppContext';
-import { useAppForeground } from '@/hooks/useAppForeground';
+import { useAppStateListener } from '@/hooks/useAppStateListener';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { applyLanguage } from '@/i18n';
 import { DirectionView } from './DirectionView';
@@ -17,7 +17,9 @@ export function LocalizedLayout({ children }: PropsWithChildren): ReactNode {
     [language, deviceLocale],
   );
   // Android keeps the app running when the system language changes.
-  useAppForeground(() => applyLanguage(language, deviceLocale));
+  useAppStateListener('enterForeground', () =>
+    applyLanguage(language, deviceLocale),
+  );
 
   return (
     <DirectionView

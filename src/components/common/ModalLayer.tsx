@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -28,6 +29,8 @@ export function ModalLayer({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useHardwareBack(onClose);
+  // KeyboardAvoidingView misses a keyboard that is already open. This runs before any autoFocus in `children`.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Animated.View

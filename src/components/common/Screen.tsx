@@ -42,10 +42,14 @@ export function Screen({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isTab = useNavigationState(state => state.type === 'tab');
+  // The tab bar holds the bottom inset of a tab screen.
+  const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
       style={[
         styles.fill,
         { paddingLeft: insets.left, paddingRight: insets.right },
@@ -89,14 +93,12 @@ export function Screen({
           {footer}
         </View>
       )}
-      {!isTab && (
-        <View
-          style={{
-            height: insets.bottom,
-            backgroundColor: footer ? colors.surface : colors.background,
-          }}
-        />
-      )}
+      <View
+        style={{
+          height: bottomInset,
+          backgroundColor: footer ? colors.surface : colors.background,
+        }}
+      />
     </KeyboardAvoidingView>
   );
 }

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, spacing, useColors } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -24,6 +26,13 @@ export function Sheet({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  useAnnouncement(title);
+
+  // A sheet renders above the navigator, so it would cover a screen pushed over its own.
+  if (!isFocused) {
+    return null;
+  }
   return (
     <ModalLayer position="flex-end" onClose={onClose} onScrimPress={onClose}>
       <View

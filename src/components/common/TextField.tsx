@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutDirection } from '@/hooks/useLayoutDirection';
 import { controlHeight, radius, spacing, typography, useColors } from '@/theme';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ export function TextField({
   // Unlike Text, TextInput treats left and right as physical sides.
   const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
   const hasError = error !== undefined;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" color="textSecondary">
@@ -34,6 +36,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
+          // iOS keeps the caret above the keyboard only if the parent does the scrolling.
+          scrollEnabled={false}
           {...inputProps}
           style={[
             styles.input,
@@ -49,12 +53,7 @@ export function TextField({
         {accessory}
       </View>
       {hasError && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="danger"
-        >
+        <AppText role="alert" variant="caption" color="danger">
           {error}
         </AppText>
       )}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
@@ -33,10 +33,7 @@ export function ChoiceField(props: FieldProps): ReactNode {
         <ListRow
           hasChevron
           label={selection || t('form.chooseFromList')}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsOpen(true);
-          }}
+          onPress={() => setIsOpen(true)}
         />
       </Card>
       {isOpen && (

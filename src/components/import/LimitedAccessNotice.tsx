@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useServices } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
-import { useAppForeground } from '@/hooks/useAppForeground';
+import { useAppStateListener } from '@/hooks/useAppStateListener';
 
 /** Renders nothing unless the system limits the app to selected photos. */
 export function LimitedAccessNotice(): ReactNode {
@@ -17,7 +17,7 @@ export function LimitedAccessNotice(): ReactNode {
     permissions.hasLimitedPhotoAccess().then(setIsLimited, showError);
   }, [permissions, showError]);
   useEffect(checkAccess, [checkAccess]);
-  useAppForeground(checkAccess);
+  useAppStateListener('enterForeground', checkAccess);
 
   return (
     isLimited && (

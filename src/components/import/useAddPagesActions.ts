@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '@/components/common/MenuSheet';
 import { useServices } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useAppNavigation } from '@/navigation/routes';
 import { createId } from '@/utils/createId';
 import { useImportFiles } from './useImportFiles';
@@ -35,6 +36,8 @@ export function useAddPagesActions(projectId: string | null): AddPagesActions {
     }
   }
 
+  const startImport = useExclusiveAction(pickAndImport, showError);
+
   return {
     scan: {
       label: t('import.scan'),
@@ -51,12 +54,12 @@ export function useAddPagesActions(projectId: string | null): AddPagesActions {
     importPhotos: {
       label: t('import.photos'),
       icon: Images,
-      onPress: () => pickAndImport('photo').catch(showError),
+      onPress: () => startImport('photo'),
     },
     importPdf: {
       label: t('import.pdf'),
       icon: FileText,
-      onPress: () => pickAndImport('pdf').catch(showError),
+      onPress: () => startImport('pdf'),
     },
   };
 }

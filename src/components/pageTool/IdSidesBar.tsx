@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useToastControls } from '@/contexts/ToastContext';
 import { separateIdSides } from '@/engine/project/arrangePages';
+import { MAX_PAGE_COUNT } from '@/engine/project/pages';
 import { spacing, useColors } from '@/theme';
 import type { CompositePage } from '@/types/page';
 import { PanelRow } from './PanelRow';
@@ -22,6 +23,10 @@ export function IdSidesBar({ editor, composite }: Props): ReactNode {
   const { showToast } = useToastControls();
 
   function separateSides(): void {
+    if (editor.project.pages.length >= MAX_PAGE_COUNT) {
+      showToast(t('scan.status.project-full.message'));
+      return;
+    }
     editor.editPages(pages => separateIdSides(pages, composite.id));
     showToast(t('pageTool.sides.separated'));
   }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { PromptDialog } from '@/components/common/PromptDialog';
 
 const MAX_TEXT_LENGTH = 500;
@@ -50,11 +50,7 @@ export function TextDialog({
         onClose={hasChanges ? () => setIsConfirming(true) : onClose}
       />
       {isConfirming && (
-        <ConfirmDialog
-          title={t('common.discardTitle')}
-          message={t('common.discardMessage')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
+        <DiscardDialog
           onConfirm={onClose}
           onClose={() => setIsConfirming(false)}
         />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { listSourcePages } from '@/engine/project/pages';
 import type { Page } from '@/types/page';
 
 interface HistoryEntry {
@@ -21,11 +22,16 @@ export function usePageHistory(
 
   if (pages !== recordedPages) {
     setRecordedPages(pages);
-    setEntries(
-      pages === lastEntry?.pages
-        ? entries.slice(0, -1)
-        : [...entries, { pages: recordedPages, pageId }],
-    );
+    if (
+      listSourcePages(pages).length !== listSourcePages(recordedPages).length
+    ) {
+      // The Editor's Undo or an import added pages, which an earlier state would delete.
+      setEntries([]);
+    } else if (pages === lastEntry?.pages) {
+      setEntries(entries.slice(0, -1));
+    } else {
+      setEntries([...entries, { pages: recordedPages, pageId }]);
+    }
   }
   return lastEntry;
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
@@ -17,10 +17,10 @@ import {
   resizePhoto,
   type ResizedPhoto,
 } from '@/engine/photo/resizePhoto';
-import { usePickPhoto, type PhotoPicking } from '@/hooks/usePickPhoto';
+import { usePickPhoto, type PhotoImport } from '@/hooks/usePickPhoto';
 import { getErrorCode } from '@/utils/errors';
 
-export interface PhotoResize extends PhotoPicking {
+export interface PhotoResize extends PhotoImport {
   photo: ConvertedImage | null;
   form: ResizeForm;
   /** Null unless it was built from the current photo and form. */
@@ -30,7 +30,7 @@ export interface PhotoResize extends PhotoPicking {
   changeForm(changes: ResizeFormChanges): void;
   startResize(): void;
   /** Also cancels a resize in progress. */
-  withdrawResult(): void;
+  clearResult(): void;
 }
 
 export function usePhotoResize(): PhotoResize {
@@ -42,21 +42,24 @@ export function usePhotoResize(): PhotoResize {
   const [result, setResult] = useState<ResizedPhoto | null>(null);
   const [isResizing, setIsResizing] = useState(false);
   const controller = useRef<AbortController | null>(null);
-  // A withdrawn file stays until the next resize, since a share target may still be reading it.
+  // The file of a cleared result stays until the next resize, since a share target may still be reading it.
   const lastOutputPath = useRef<string | null>(null);
   const options = createResizeOptions(form);
 
-  function withdrawResult(): void {
+  // Delete all data unmounts the screen, and no file may be written after it.
+  useEffect(() => () => controller.current?.abort(), []);
+
+  function clearResult(): void {
     controller.current?.abort();
     setResult(null);
   }
 
   function changeForm(changes: ResizeFormChanges): void {
-    withdrawResult();
+    clearResult();
     setForm(previous => applyFormChanges(previous, changes));
   }
 
-  const picking = usePickPhoto(async file => {
+  const photoImport = usePickPhoto(async file => {
     setPhoto(await importWorkingPhoto(services, file));
     changeForm({ frame: COVER_FRAME });
     if (photo) {
@@ -92,14 +95,14 @@ export function usePhotoResize(): PhotoResize {
   }
 
   return {
-    ...picking,
+    ...photoImport,
     photo,
     form,
     result,
-    canResize: options !== null && !picking.isImporting,
+    canResize: options !== null && !photoImport.isImporting,
     isResizing,
     changeForm,
     startResize,
-    withdrawResult,
+    clearResult,
   };
 }

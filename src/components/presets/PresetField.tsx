@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
@@ -31,17 +31,16 @@ export function PresetField({
   const [isOpen, setIsOpen] = useState(false);
   const preset = findPreset(presetId);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectPreset(selectedPreset: Preset | null): void {
     setIsOpen(false);
     onChange(selectedPreset);
   }
 
-  const rowProps = { icon: Landmark, hasChevron: true, onPress: openSheet };
+  const rowProps = {
+    icon: Landmark,
+    hasChevron: true,
+    onPress: () => setIsOpen(true),
+  };
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" color="textSecondary">

@@ -4,7 +4,8 @@ import { useImportFiles } from '@/components/import/useImportFiles';
 import { useProjectStore, useServices } from '@/contexts/AppContext';
 import { useToastControls } from '@/contexts/ToastContext';
 import { MAX_PAGE_COUNT } from '@/engine/project/pages';
-import { useAppForeground } from '@/hooks/useAppForeground';
+import { useAppStateListener } from '@/hooks/useAppStateListener';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import type { ScreenProps } from '@/navigation/routes';
 import type { PickedFile } from '@/services/pickers';
 import type { Project } from '@/types/project';
@@ -164,7 +165,7 @@ export function useCapture({
     void handleMount();
   }, []);
 
-  useAppForeground(() => {
+  useAppStateListener('enterForeground', () => {
     if (status === 'permission-denied') {
       resumeIfGranted().catch(handleError);
     }
@@ -177,7 +178,7 @@ export function useCapture({
     status,
     scanPages: () => scanPages().catch(handleError),
     takePhoto: replacedPageId => takePhoto(replacedPageId).catch(handleError),
-    importPhotos: () => importPhotos().catch(showError),
+    importPhotos: useExclusiveAction(importPhotos, showError),
     openEditor,
   };
 }

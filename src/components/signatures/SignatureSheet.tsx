@@ -44,10 +44,6 @@ export function SignatureSheet({ onSelect, onClose }: Props): ReactNode {
     }
   }, [isFocused, createdSignature]);
 
-  // A sheet renders above the navigator, so it would cover the New signature screen.
-  if (!isFocused) {
-    return null;
-  }
   const isEmpty = signatures.length === 0;
   return (
     <Sheet title={t('signatures.title')} onClose={onClose}>

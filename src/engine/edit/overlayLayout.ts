@@ -18,6 +18,7 @@ import {
   type Matrix,
 } from '../geometry/matrix';
 import {
+  computeBounds,
   convertRectToQuad,
   convertSizeToRect,
   fitSizeInRect,
@@ -32,6 +33,7 @@ const CHECK_MARK_SIZE: Size = { width: 0.03, height: 0.03 };
 const MAX_SIGNATURE_SIZE: Size = { width: 0.24, height: 0.1 };
 /** About 17 pt on A4. */
 const FONT_SIZE = 0.02;
+const OVERLAY_GAP = 0.02;
 
 interface PageSpace {
   pageRect: Rect;
@@ -63,19 +65,55 @@ function createSourceQuad(
   );
 }
 
+function hasOverlap(first: Rect, second: Rect): boolean {
+  return (
+    first.x < second.x + second.w &&
+    second.x < first.x + first.w &&
+    first.y < second.y + second.h &&
+    second.y < first.y + first.h
+  );
+}
+
+/** Moves `rect` up or down to the nearest position clear of `occupiedRects`, if the page has one. */
+function findFreeRect(rect: Rect, occupiedRects: Rect[], pageRect: Rect): Rect {
+  const candidates = occupiedRects
+    .flatMap(({ y, h }) => [y + h + OVERLAY_GAP, y - OVERLAY_GAP - rect.h])
+    .filter(y => y >= 0 && y + rect.h <= pageRect.h)
+    .sort(
+      (first, second) => Math.abs(first - rect.y) - Math.abs(second - rect.y),
+    )
+    .map(y => ({ ...rect, y }));
+  const freeRect = [rect, ...candidates].find(
+    candidate => !occupiedRects.some(other => hasOverlap(candidate, other)),
+  );
+  return freeRect ?? rect;
+}
+
 function createOverlay(
   page: SourcePage,
   { width, height }: Size,
   center: Point,
 ): Overlay {
   const space = computePageSpace(page);
-  const quad = convertRectToQuad({
-    x: center.x * space.pageRect.w - width / 2,
-    y: center.y * space.pageRect.h - height / 2,
+  const { pageRect, sourceToPage } = space;
+  const centeredQuad = convertRectToQuad({
+    x: center.x * pageRect.w - width / 2,
+    y: center.y * pageRect.h - height / 2,
     w: width,
     h: height,
   });
-  return { id: createId(), quad: createSourceQuad(space, quad) };
+  const occupiedRects = [...page.redactions, ...page.annotations].map(
+    ({ quad }) => computeBounds(transformQuad(sourceToPage, quad)),
+  );
+  const rect = findFreeRect(
+    computeBounds(constrainQuad(centeredQuad, pageRect)),
+    occupiedRects,
+    pageRect,
+  );
+  return {
+    id: createId(),
+    quad: createSourceQuad(space, convertRectToQuad(rect)),
+  };
 }
 
 async function measureContent(
@@ -102,12 +140,12 @@ async function measureContent(
   return { width: size.width * FONT_SIZE, height: size.height * FONT_SIZE };
 }
 
-/** Returns a box of the default size at `center`, in fractions of the edited page. */
+/** Returns a box of the default size near `center`, in fractions of the edited page. */
 export function createRedaction(page: SourcePage, center: Point): Redaction {
   return createOverlay(page, REDACTION_SIZE, center);
 }
 
-/** Returns an annotation that is upright at `center`, in fractions of the edited page. */
+/** Returns an annotation that is upright near `center`, in fractions of the edited page. */
 export async function createAnnotation(
   context: EngineContext,
   page: SourcePage,

@@ -1,10 +1,11 @@
 import {
   createAnnotation,
+  createRedaction,
   replaceAnnotationContent,
 } from '@/engine/edit/overlayLayout';
 import { transformQuad } from '@/engine/geometry/matrix';
-import { computeBounds } from '@/engine/geometry/shapes';
-import { createSourcePage } from '@/engine/project/pages';
+import { computeBounds, convertRectToQuad } from '@/engine/geometry/shapes';
+import { createSourcePage, FULL_RECT } from '@/engine/project/pages';
 import { computePageGeometry } from '@/engine/render/pageGeometry';
 import { createTestEngineContext } from '@test/engineContext';
 import { createSolidImage } from '@test/fixtures/images';
@@ -80,4 +81,25 @@ test('edited text keeps its top left and its font size', async () => {
     w: expect.closeTo(2 * w),
     h: expect.closeTo(h, 6),
   });
+});
+
+test('overlays added at one centre do not cover each other', async () => {
+  const first = createRedaction(PAGE, CENTER);
+  const page = { ...PAGE, redactions: [first] };
+  const second = await createText('Name', page);
+  const third = createRedaction({ ...page, annotations: [second] }, CENTER);
+
+  const [top, middle, bottom] = [first, second, third]
+    .map(({ quad }) => computeBounds(quad))
+    .sort((left, right) => left.y - right.y);
+  expect(middle.y).toBeGreaterThan(top.y + top.h);
+  expect(bottom.y).toBeGreaterThan(middle.y + middle.h);
+});
+
+test('a new overlay stays at its centre on a page with no free area', () => {
+  const redactions = [{ id: 'full', quad: convertRectToQuad(FULL_RECT) }];
+
+  const { quad } = createRedaction({ ...PAGE, redactions }, CENTER);
+
+  expect(quad).toEqual(createRedaction(PAGE, CENTER).quad);
 });
