@@ -15,6 +15,7 @@ function findTransitions(
 ): number[] {
   const transitions: number[] = [];
   const rowLength = rowPixels.length;
+  // A local variable: an imported constant costs a property lookup for each pixel.
   const pixelLength = BYTES_PER_PIXEL;
   const cellLength = cellSize * pixelLength;
   let isBlack = false;

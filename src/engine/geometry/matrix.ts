@@ -2,6 +2,7 @@
 'worklet';
 
 import type { Point, Quad, Rect } from '@/types/geometry';
+import { computeBounds, convertRectToQuad } from './shapes';
 
 /** A 3x3 projective transform in row-major order, the layout that Skia accepts. */
 export type Matrix = number[];
@@ -78,4 +79,17 @@ export function transformPoint(matrix: Matrix, { x, y }: Point): Point {
 
 export function transformQuad(matrix: Matrix, quad: Quad): Quad {
   return quad.map(point => transformPoint(matrix, point)) as Quad;
+}
+
+/** Maps `source` onto `target`. */
+export function createRectMapping(source: Rect, target: Rect): Matrix {
+  return composeMatrices(
+    invertMatrix(createRectTransform(source)),
+    createRectTransform(target),
+  );
+}
+
+/** Returns the bounds of the transformed `rect`. */
+export function transformRect(matrix: Matrix, rect: Rect): Rect {
+  return computeBounds(transformQuad(matrix, convertRectToQuad(rect)));
 }

@@ -57,3 +57,25 @@ export function scaleToDimension(size: Size, maxDimension: number): Size {
 export function transposeSize({ width, height }: Size): Size {
   return { width: height, height: width };
 }
+
+/** Returns null when the rectangles share no area. */
+export function intersectRects(first: Rect, second: Rect): Rect | null {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const w = Math.min(first.x + first.w, second.x + second.w) - x;
+  const h = Math.min(first.y + first.h, second.y + second.h) - y;
+  return w > 0 && h > 0 ? { x, y, w, h } : null;
+}
+
+export function insetRect(
+  { x, y, w, h }: Rect,
+  insetX: number,
+  insetY = insetX,
+): Rect {
+  return { x: x + insetX, y: y + insetY, w: w - 2 * insetX, h: h - 2 * insetY };
+}
+
+/** `degrees` is a multiple of 90. */
+export function rotateSize(size: Size, degrees: number): Size {
+  return degrees % 180 === 0 ? size : transposeSize(size);
+}

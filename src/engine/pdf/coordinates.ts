@@ -1,18 +1,7 @@
 import type { PDFDict, PDFObject } from '@cantoo/pdf-lib';
-import type { Point, Rect, Size } from '@/types/geometry';
-import {
-  composeMatrices,
-  createRectTransform,
-  createScale,
-  invertMatrix,
-  transformQuad,
-  type Matrix,
-} from '../geometry/matrix';
-import {
-  computeBounds,
-  convertRectToQuad,
-  transposeSize,
-} from '../geometry/shapes';
+import type { Point, Rect } from '@/types/geometry';
+import { createScale, type Matrix } from '../geometry/matrix';
+import { computeBounds } from '../geometry/shapes';
 import { getEntry, getNumbers, listNumbers } from './objects';
 
 // In PDF user space y points up, so a Rect's x and y are its bottom left.
@@ -61,38 +50,4 @@ export function formatTransform(matrix: Matrix): string {
 
 export function formatRectPath({ x, y, w, h }: Rect): string {
   return formatOperation([x, y, w, h], 're');
-}
-
-export function createRectMapping(source: Rect, target: Rect): Matrix {
-  return composeMatrices(
-    invertMatrix(createRectTransform(source)),
-    createRectTransform(target),
-  );
-}
-
-/** Returns the bounds of the transformed `rect`. */
-export function transformRect(matrix: Matrix, rect: Rect): Rect {
-  return computeBounds(transformQuad(matrix, convertRectToQuad(rect)));
-}
-
-/** Returns null when the rectangles share no area. */
-export function intersectRects(first: Rect, second: Rect): Rect | null {
-  const x = Math.max(first.x, second.x);
-  const y = Math.max(first.y, second.y);
-  const w = Math.min(first.x + first.w, second.x + second.w) - x;
-  const h = Math.min(first.y + first.h, second.y + second.h) - y;
-  return w > 0 && h > 0 ? { x, y, w, h } : null;
-}
-
-export function insetRect(
-  { x, y, w, h }: Rect,
-  insetX: number,
-  insetY = insetX,
-): Rect {
-  return { x: x + insetX, y: y + insetY, w: w - 2 * insetX, h: h - 2 * insetY };
-}
-
-/** `degrees` is a multiple of 90. */
-export function rotateSize(size: Size, degrees: number): Size {
-  return degrees % 180 === 0 ? size : transposeSize(size);
 }

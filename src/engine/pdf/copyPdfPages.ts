@@ -7,9 +7,9 @@ import type { EngineContext } from '../context';
 import { FULL_RECT, listSourcePages } from '../project/pages';
 import { listPdfSources } from '../project/pdfSources';
 import { computePageLayout } from '../render/pageLayout';
+import { createPeriodicYield } from '../scheduling';
 import { createCopyContext } from './copy/copyContext';
 import { copyPage } from './copy/copyPage';
-import { createPeriodicYield } from './copy/periodicYield';
 
 export interface CopyOptions {
   pageSize: PageSize;

@@ -1,26 +1,13 @@
+import { countJpegHeaderBytes } from '../export/jpegHeader';
+
 const MARKER_PREFIX = 0xff;
 const COMMENT_MARKER = 0xfffe;
-const FIRST_APPLICATION_MARKER = 0xffe0;
-const LAST_APPLICATION_MARKER = 0xffef;
 const SPACE_CHARACTER = 0x20;
 
 const MARKER_BYTES = 2;
 /** A marker and a 16-bit length, which counts itself but not the marker. */
 const MIN_SEGMENT_BYTES = MARKER_BYTES + 2;
 const MAX_SEGMENT_BYTES = MARKER_BYTES + 0xffff;
-
-/** JFIF requires its application segments directly after the start-of-image marker. */
-function findInsertionOffset(jpeg: Uint8Array): number {
-  const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.length);
-  let offset = MARKER_BYTES;
-  while (
-    view.getUint16(offset) >= FIRST_APPLICATION_MARKER &&
-    view.getUint16(offset) <= LAST_APPLICATION_MARKER
-  ) {
-    offset += MARKER_BYTES + view.getUint16(offset + MARKER_BYTES);
-  }
-  return offset;
-}
 
 /** Divides `byteCount` evenly, so that no segment is shorter than its header. */
 function createCommentSegments(byteCount: number): Uint8Array {
@@ -52,7 +39,8 @@ export function padJpeg(
     availableBytes < MIN_SEGMENT_BYTES
       ? new Uint8Array(missingBytes).fill(MARKER_PREFIX)
       : createCommentSegments(Math.max(missingBytes, MIN_SEGMENT_BYTES));
-  const offset = findInsertionOffset(jpeg);
+  // After the header, so that a portal finds the dimensions in the file's first bytes.
+  const offset = countJpegHeaderBytes(jpeg);
   const paddedJpeg = new Uint8Array(jpeg.length + padding.length);
   paddedJpeg.set(jpeg.subarray(0, offset));
   paddedJpeg.set(padding, offset);

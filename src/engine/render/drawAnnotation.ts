@@ -1,9 +1,4 @@
-import type {
-  PaintStyle,
-  SkCanvas,
-  SkParagraph,
-  StrokeCap,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
 import type { SkiaApi } from '@/services';
 import type { Size } from '@/types/geometry';
 import type { AnnotationContent } from '@/types/page';
@@ -12,10 +7,7 @@ import { drawImageInRect } from './drawImage';
 import type { FontSet } from './fontSet';
 import { getResourceImage, type PageResources } from './pageResources';
 import { layoutParagraph } from './paragraph';
-
-// Skia's enum values. Importing the enums would load React Native.
-const STROKE_STYLE: PaintStyle = 1;
-const ROUND_CAP: StrokeCap = 1;
+import { ROUND_CAP, STROKE_STYLE } from './skiaEnums';
 
 const INK_COLOR = 'black';
 /** Text is shaped at this size, then scaled to its annotation. */

@@ -1,15 +1,7 @@
-import type {
-  FilterMode,
-  MipmapMode,
-  SkCanvas,
-  SkImage,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { SkiaApi } from '@/services';
 import type { Rect } from '@/types/geometry';
-
-// Skia's enum values. Importing the enums would load React Native.
-const LINEAR_FILTER: FilterMode = 1;
-const NEAREST_MIPMAP: MipmapMode = 1;
+import { LINEAR_FILTER, NEAREST_MIPMAP } from './skiaEnums';
 
 /** Draws all of `image` into `target`. Mipmaps keep thin strokes in a large reduction. */
 export function drawImageInRect(

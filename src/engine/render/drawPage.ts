@@ -1,4 +1,4 @@
-import type { ClipOp, SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import type { SkiaApi } from '@/services';
 import type { Size } from '@/types/geometry';
 import { composeMatrices, createRectTransform } from '../geometry/matrix';
@@ -8,9 +8,7 @@ import { drawOverlays } from './drawOverlays';
 import { computePageGeometry } from './pageGeometry';
 import type { PageLayout, Placement } from './pageLayout';
 import { getResourceImage, type PageResources } from './pageResources';
-
-// Skia's enum value. Importing the enum would load React Native.
-const INTERSECT: ClipOp = 1;
+import { INTERSECT } from './skiaEnums';
 
 const LUMA_ROW = [0.299, 0.587, 0.114, 0, 0];
 const ALPHA_ROW = [0, 0, 0, 1, 0];

@@ -1,6 +1,4 @@
 import type {
-  AlphaType,
-  ColorType,
   ImageFormat,
   ImageInfo,
   SkCanvas,
@@ -10,12 +8,12 @@ import type { EngineServices, SkiaApi } from '@/services';
 import type { Rect, Size } from '@/types/geometry';
 import { AppError } from '@/utils/errors';
 import { convertSizeToRect } from '../geometry/shapes';
-
-// Skia's enum values. Importing the enums would load React Native.
-const JPEG_FORMAT: ImageFormat = 3;
-const PNG_FORMAT: ImageFormat = 4;
-const RGBA_8888: ColorType = 4;
-const UNPREMULTIPLIED: AlphaType = 3;
+import {
+  JPEG_FORMAT,
+  PNG_FORMAT,
+  RGBA_8888,
+  UNPREMULTIPLIED,
+} from './skiaEnums';
 
 export const BYTES_PER_PIXEL = 4;
 

@@ -9,7 +9,7 @@ import {
   invertMatrix,
   type Matrix,
 } from '../geometry/matrix';
-import { transposeSize } from '../geometry/shapes';
+import { rotateSize } from '../geometry/shapes';
 import { correctPerspective } from '../scan/correctPerspective';
 
 export interface PageGeometry {
@@ -23,8 +23,7 @@ export function computePageGeometry(page: SourcePage): PageGeometry {
   const sheet = page.corners
     ? correctPerspective(page.corners, page.sourceSize)
     : { size: page.sourceSize, matrix: createScale(1, 1) };
-  const rotatedSize =
-    page.rotation % 180 === 0 ? sheet.size : transposeSize(sheet.size);
+  const rotatedSize = rotateSize(sheet.size, page.rotation);
 
   return {
     contentSize: {

@@ -1,42 +1,25 @@
-import type {
-  SkParagraph,
-  TextAlign,
-  TextDirection,
-} from '@shopify/react-native-skia';
+import type { SkParagraph, TextDirection } from '@shopify/react-native-skia';
 import type { SkiaApi } from '@/services';
 import type { FontSet } from './fontSet';
-
-// Skia's enum values. Importing the enums would load React Native.
-const TEXT_DIRECTIONS: Record<'rtl' | 'ltr', TextDirection> = {
-  rtl: 0,
-  ltr: 1,
-};
-const TEXT_ALIGNMENTS: Record<TextAlignment, TextAlign> = {
-  left: 0,
-  right: 1,
-  center: 2,
-  start: 4,
-};
+import { LEFT_TO_RIGHT, RIGHT_TO_LEFT, TEXT_ALIGNMENTS } from './skiaEnums';
 
 const UNBOUNDED_WIDTH = 100_000;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-export type TextAlignment = 'left' | 'right' | 'center' | 'start';
-
-export interface ParagraphOptions {
+interface ParagraphOptions {
   fontSize: number;
   color: string;
   /** Tried before the text families. */
   fontFamily?: string;
-  alignment?: TextAlignment;
+  alignment?: keyof typeof TEXT_ALIGNMENTS;
   /** Wraps lines at this width. Without it the paragraph is as wide as its longest line. */
   width?: number;
 }
 
 /** The first letter sets the direction, as in the Unicode bidirectional algorithm. */
-function detectTextDirection(text: string): 'rtl' | 'ltr' {
+function detectTextDirection(text: string): TextDirection {
   const firstLetter = text.match(/\p{L}/u)?.[0] ?? '';
-  return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
+  return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? RIGHT_TO_LEFT : LEFT_TO_RIGHT;
 }
 
 /**
@@ -55,7 +38,7 @@ export function layoutParagraph(
   const paragraph = skia.ParagraphBuilder.Make(
     {
       textAlign: TEXT_ALIGNMENTS[alignment],
-      textDirection: TEXT_DIRECTIONS[detectTextDirection(text)],
+      textDirection: detectTextDirection(text),
     },
     fontSet.provider,
   )

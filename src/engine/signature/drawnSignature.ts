@@ -1,21 +1,12 @@
-import type {
-  PaintStyle,
-  StrokeCap,
-  StrokeJoin,
-} from '@shopify/react-native-skia';
 import type { SkiaApi } from '@/services';
 import type { Point } from '@/types/geometry';
 import { scaleToPixels } from '../geometry/shapes';
+import { ROUND_CAP, ROUND_JOIN, STROKE_STYLE } from '../render/skiaEnums';
 import {
   drawSignaturePng,
   MAX_SIGNATURE_DIMENSION,
   type SignaturePng,
 } from './signaturePng';
-
-// Skia's enum values. Importing the enums would load React Native.
-const STROKE_STYLE: PaintStyle = 1;
-const ROUND_CAP: StrokeCap = 1;
-const ROUND_JOIN: StrokeJoin = 1;
 
 const MAX_PIXELS_PER_POINT = 4;
 export const STROKE_WIDTH = 3;

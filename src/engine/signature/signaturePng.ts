@@ -25,10 +25,9 @@ export interface SignaturePng {
 
 function findInkBounds(pixels: Uint8Array, { width, height }: Size): Rect {
   let [left, top, right, bottom] = [width, height, -1, -1];
-  const pixelLength = BYTES_PER_PIXEL;
   let offset = ALPHA_OFFSET;
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, offset += pixelLength) {
+    for (let x = 0; x < width; x++, offset += BYTES_PER_PIXEL) {
       if (pixels[offset] > 0) {
         left = Math.min(left, x);
         right = Math.max(right, x);

@@ -1,14 +1,16 @@
 import type { PDFDict, PDFRef } from '@cantoo/pdf-lib';
 import type { Rect } from '@/types/geometry';
 import { createRotation } from '../../geometry/matrix';
-import { convertSizeToRect } from '../../geometry/shapes';
+import {
+  convertSizeToRect,
+  insetRect,
+  rotateSize,
+} from '../../geometry/shapes';
 import {
   convertToPdfMatrix,
   convertToPdfRect,
   formatOperation,
   formatRectPath,
-  insetRect,
-  rotateSize,
 } from '../coordinates';
 import type { CopyContext } from '../copy/copyContext';
 import { hasFlag, type Widget } from '../form/formField';

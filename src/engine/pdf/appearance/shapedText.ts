@@ -2,7 +2,7 @@ import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 import type { SkImage, SkParagraph } from '@shopify/react-native-skia';
 import type { Rect } from '@/types/geometry';
 import { createRectTransform } from '../../geometry/matrix';
-import { scaleToPixels } from '../../geometry/shapes';
+import { insetRect, scaleToPixels } from '../../geometry/shapes';
 import {
   BYTES_PER_PIXEL,
   consumeImage,
@@ -11,7 +11,7 @@ import {
   readRgbaPixels,
 } from '../../render/images';
 import { layoutParagraph } from '../../render/paragraph';
-import { formatTransform, insetRect } from '../coordinates';
+import { formatTransform } from '../coordinates';
 import type { CopyContext } from '../copy/copyContext';
 import { addResource } from '../copy/outputEntries';
 import type { Drawing } from './drawing';

@@ -1,5 +1,5 @@
 import { PDFBool, type PDFRawStream, type PDFRef } from '@cantoo/pdf-lib';
-import { insetRect } from '../coordinates';
+import { insetRect } from '../../geometry/shapes';
 import type { CopyContext } from '../copy/copyContext';
 import {
   hasFlag,

@@ -1,13 +1,12 @@
 import { PDFName, type PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 import type { Rect } from '@/types/geometry';
-import { transformPoint, type Matrix } from '../../geometry/matrix';
 import {
-  convertToPdfRect,
-  intersectRects,
-  listPoints,
-  roundNumber,
+  transformPoint,
   transformRect,
-} from '../coordinates';
+  type Matrix,
+} from '../../geometry/matrix';
+import { intersectRects } from '../../geometry/shapes';
+import { convertToPdfRect, listPoints, roundNumber } from '../coordinates';
 import { getDict, getEntry, getItems, getName, getText } from '../objects';
 import {
   findAppearance,

@@ -4,10 +4,10 @@ import type { PdfInfo } from '@/services/pdfRasterizer';
 import type { Rect } from '@/types/geometry';
 import type { EngineContext } from '../../context';
 import { MAX_PAGE_COUNT } from '../../project/pages';
+import { createPeriodicYield } from '../../scheduling';
 import { getStreams } from '../objects';
 import type { ParsedPdf, StoredPdf } from '../parse/loadParsedPdf';
 import type { ParsedPage } from '../parse/parsePages';
-import { createPeriodicYield } from './periodicYield';
 import { createCopyContext } from './copyContext';
 import { copyPage } from './copyPage';
 

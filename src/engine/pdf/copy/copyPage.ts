@@ -8,17 +8,23 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib';
 import type { Rect, Size } from '@/types/geometry';
-import { createScale, type Matrix } from '../../geometry/matrix';
-import { convertSizeToRect, fitSizeInRect } from '../../geometry/shapes';
+import {
+  createRectMapping,
+  createScale,
+  transformRect,
+  type Matrix,
+} from '../../geometry/matrix';
+import {
+  convertSizeToRect,
+  fitSizeInRect,
+  rotateSize,
+} from '../../geometry/shapes';
 import {
   convertToPdfRect,
-  createRectMapping,
   formatRectPath,
   formatTransform,
   getMatrix,
   getRect,
-  rotateSize,
-  transformRect,
 } from '../coordinates';
 import { copyEditableWidget } from '../form/copyEditableWidget';
 import { createWidgetAppearance } from '../appearance/widgetAppearance';

@@ -5,7 +5,7 @@ import {
   type PDFDict,
   type PDFRef,
 } from '@cantoo/pdf-lib';
-import type { Matrix } from '../../geometry/matrix';
+import { transformRect, type Matrix } from '../../geometry/matrix';
 import {
   registerStandardFont,
   STANDARD_FONT_NAME,
@@ -17,11 +17,7 @@ import {
   getCurrentValue,
   isButtonOn,
 } from '../appearance/widgetAppearance';
-import {
-  convertToPdfRect,
-  formatOperation,
-  transformRect,
-} from '../coordinates';
+import { convertToPdfRect, formatOperation } from '../coordinates';
 import type { CopyContext } from '../copy/copyContext';
 import { ensureDict } from '../copy/outputEntries';
 import { parseKeyList } from '../copy/renderingKeys';

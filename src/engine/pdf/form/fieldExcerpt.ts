@@ -1,9 +1,9 @@
 import type { Rect } from '@/types/geometry';
 import type { SourcePage } from '@/types/page';
 import { clampValue } from '@/utils/clampValue';
+import { createRectMapping, transformRect } from '../../geometry/matrix';
 import { computeBounds, convertRectToQuad } from '../../geometry/shapes';
 import { FULL_RECT } from '../../project/pages';
-import { createRectMapping, transformRect } from '../coordinates';
 import type { ProjectField } from './listFormFields';
 
 interface FieldExcerpt {

@@ -4,12 +4,13 @@ import type { Project } from '@/types/project';
 import type { EngineContext } from '../../context';
 import {
   composeMatrices,
+  createRectMapping,
   createRotation,
   createScale,
+  transformRect,
 } from '../../geometry/matrix';
 import { FULL_RECT, listSourcePages } from '../../project/pages';
 import { hasFormFields, listPdfSources } from '../../project/pdfSources';
-import { createRectMapping, transformRect } from '../coordinates';
 import { loadParsedPdf, type ParsedPdf } from '../parse/loadParsedPdf';
 import { createLabelReader } from './fieldLabels';
 import type { FormField, Widget } from './formField';

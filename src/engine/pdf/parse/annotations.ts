@@ -1,7 +1,11 @@
 import { PDFDict, PDFRawStream } from '@cantoo/pdf-lib';
 import type { Rect } from '@/types/geometry';
-import { computeBounds } from '../../geometry/shapes';
-import { getRect, insetRect, intersectRects, listPoints } from '../coordinates';
+import {
+  computeBounds,
+  insetRect,
+  intersectRects,
+} from '../../geometry/shapes';
+import { getRect, listPoints } from '../coordinates';
 import {
   getDict,
   getEntry,

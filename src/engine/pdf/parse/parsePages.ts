@@ -1,8 +1,12 @@
 import { PDFArray, PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 import type { Rect, Size } from '@/types/geometry';
-import { convertSizeToRect } from '../../geometry/shapes';
+import {
+  convertSizeToRect,
+  intersectRects,
+  rotateSize,
+} from '../../geometry/shapes';
 import { PAPER_SIZES_PT } from '../../render/pageLayout';
-import { getRect, intersectRects, rotateSize } from '../coordinates';
+import { getRect } from '../coordinates';
 import { getEntry, getNumber, inheritEntries } from '../objects';
 import { listVisibleAnnotations, type ParsedAnnotation } from './annotations';
 

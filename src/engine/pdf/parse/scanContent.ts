@@ -23,11 +23,10 @@ const CATEGORY_BY_OPERATOR: Record<string, string> = {
 /** In an inline image's dictionary, a colour space name follows one of these. */
 const INLINE_COLOR_SPACE_PREFIXES = ['/CS', '/ColorSpace', '/I', '/Indexed'];
 
-// A run of kerned strings without escapes, the start of any other string, a
-// comment, a name or an operator of interest. The regular expression engine
-// skips everything else, which is most of a stream.
+// A string's start, a comment, a name or an operator of interest. The regular
+// expression engine skips everything else, which is most of a stream.
 const TOKEN =
-  /(?:\([^()\\]*\)[-\d. ]*)+|\(|%[^\r\n]*|\/[^\0\t\n\f\r ()<>[\]{}/%]*|(?<![A-Za-z])(?:Tf|Do|gs|sh|cs|CS|scn|SCN|BDC|DP|ID|q|Q)(?![A-Za-z])/g;
+  /\(|%[^\r\n]*|\/[^\0\t\n\f\r ()<>[\]{}/%]*|(?<![A-Za-z])(?:Tf|Do|gs|sh|cs|CS|scn|SCN|BDC|DP|ID|q|Q)(?![A-Za-z])/g;
 
 // Image data can contain `EI`, so the operator must be followed by plain text.
 const INLINE_IMAGE_END =
