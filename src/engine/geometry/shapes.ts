@@ -54,6 +54,12 @@ export function scaleToDimension(size: Size, maxDimension: number): Size {
   return scaleToPixels(size, maxDimension / Math.max(size.width, size.height));
 }
 
+/** Like `scaleToDimension`, but never enlarges. */
+export function limitToDimension(size: Size, maxDimension: number): Size {
+  const dimension = Math.max(size.width, size.height);
+  return scaleToDimension(size, Math.min(dimension, maxDimension));
+}
+
 export function transposeSize({ width, height }: Size): Size {
   return { width: height, height: width };
 }

@@ -5,6 +5,7 @@ import type { SourcePage } from '@/types/page';
 import { createQuadTransform } from '../geometry/matrix';
 import { drawAnnotation } from './drawAnnotation';
 import type { PageResources } from './pageResources';
+import { STROKE_STYLE } from './skiaEnums';
 
 /** Runs `drawContent` with the unit square mapped onto `quad`. */
 function drawInQuad(
@@ -16,6 +17,21 @@ function drawInQuad(
   canvas.concat(createQuadTransform(quad));
   drawContent();
   canvas.restore();
+}
+
+/** Blackens the unit square. */
+function drawRedaction(skia: SkiaApi, canvas: SkCanvas): void {
+  const rect = skia.XYWHRect(0, 0, 1, 1);
+  const paint = skia.Paint();
+  paint.setColor(skia.Color('black'));
+  // An anti-aliased edge would blend with the content under it.
+  paint.setAntiAlias(false);
+  canvas.drawRect(rect, paint);
+  // A fill skips a box that lies between pixel centres. A hairline is always one pixel wide.
+  paint.setStyle(STROKE_STYLE);
+  paint.setStrokeWidth(0);
+  canvas.drawRect(rect, paint);
+  paint.dispose();
 }
 
 /** Draws annotations, then redactions over them. The canvas is in fractions of the source. */
@@ -30,14 +46,7 @@ export function drawOverlays(
       drawAnnotation(skia, canvas, annotation, resources),
     );
   }
-  const paint = skia.Paint();
-  paint.setColor(skia.Color('black'));
-  // An anti-aliased edge would blend with the content under it.
-  paint.setAntiAlias(false);
   for (const { quad } of redactions) {
-    drawInQuad(canvas, quad, () =>
-      canvas.drawRect(skia.XYWHRect(0, 0, 1, 1), paint),
-    );
+    drawInQuad(canvas, quad, () => drawRedaction(skia, canvas));
   }
-  paint.dispose();
 }

@@ -15,6 +15,10 @@ export const PAPER_SIZES_PT: Record<'A4' | 'Letter', Size> = {
   Letter: { width: 612, height: 792 },
 };
 
+// Acrobat refuses a page with a side outside this range.
+const MIN_PAGE_SIDE_PT = 3;
+const MAX_PAGE_SIDE_PT = 14_400;
+
 const ID_MARGIN_PT = (10 / 25.4) * POINTS_PER_INCH;
 
 export interface Placement {
@@ -39,11 +43,15 @@ function selectPaperSize(
   if (pageSize !== 'original') {
     return paper;
   }
-  if (page.sourceType === 'pdf') {
-    return contentSize;
-  }
-  const { w, h } = fitSizeInRect(contentSize, convertSizeToRect(paper));
-  return { width: w, height: h };
+  const { width, height } = contentSize;
+  const scale =
+    page.sourceType === 'pdf'
+      ? Math.min(1, MAX_PAGE_SIDE_PT / Math.max(width, height))
+      : Math.min(paper.width / width, paper.height / height);
+  return {
+    width: Math.max(MIN_PAGE_SIDE_PT, width * scale),
+    height: Math.max(MIN_PAGE_SIDE_PT, height * scale),
+  };
 }
 
 function layoutSourcePage(page: SourcePage, pageSize: PageSize): PageLayout {
@@ -82,7 +90,7 @@ export function computePixelSize(sizePt: Size, dpi: number): Size {
   return scaleToPixels(sizePt, dpi / POINTS_PER_INCH);
 }
 
-/** Rounds `rectPt` to whole pixels, as a clip does when paper of `sizePt` is drawn at `pixelSize`. */
+/** Returns the whole pixels that `rectPt` covers when paper of `sizePt` is drawn at `pixelSize`. */
 export function computePixelRect(
   rectPt: Rect,
   sizePt: Size,

@@ -1,14 +1,15 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { resolveDataPath } from '@/storage/paths';
-import type { Size } from '@/types/geometry';
+import type { Rect, Size } from '@/types/geometry';
+import type { SourcePage } from '@/types/page';
 import type { PdfState } from '@/types/project';
 import type { EngineContext } from '../context';
-import { scaleToPixels } from '../geometry/shapes';
+import { limitToDimension, rotateSize } from '../geometry/shapes';
 import { rasterizePdfPage } from '../pdf/rasterizePdfPage';
 import type { FontSet } from './fontSet';
 import { loadImage } from './images';
 import { computePageGeometry } from './pageGeometry';
-import type { PageLayout, Placement } from './pageLayout';
+import { computePixelRect, type PageLayout } from './pageLayout';
 
 /** Bounds the bitmap of a PDF page that is tightly cropped. */
 const MAX_RASTER_DIMENSION = 4000;
@@ -25,17 +26,21 @@ function loadDataImage(context: EngineContext, path: string): Promise<SkImage> {
   return loadImage(context, resolveDataPath(context.fileSystem, path));
 }
 
-function computeRasterSize(
-  { page, rectPt }: Placement,
-  pixelsPerPoint: number,
-): Size {
+/** Matches the pixels of `pixelRect`, so that drawing need not resample and blur the text. */
+function computeRasterSize(page: SourcePage, pixelRect: Rect): Size {
   const { contentSize } = computePageGeometry(page);
-  const { width, height } = page.sourceSize;
-  const scale = Math.min(
-    (pixelsPerPoint * rectPt.w) / contentSize.width,
-    MAX_RASTER_DIMENSION / Math.max(width, height),
+  const scale = rotateSize(
+    {
+      width: pixelRect.w / contentSize.width,
+      height: pixelRect.h / contentSize.height,
+    },
+    page.rotation,
   );
-  return scaleToPixels(page.sourceSize, scale);
+  const size = {
+    width: page.sourceSize.width * scale.width,
+    height: page.sourceSize.height * scale.height,
+  };
+  return limitToDimension(size, MAX_RASTER_DIMENSION);
 }
 
 export function getResourceImage(
@@ -65,17 +70,16 @@ export async function loadPageResources(
 ): Promise<PageResources> {
   const resources: PageResources = { images: new Map(), fontSet: null };
   const { images } = resources;
-  const pixelsPerPoint = pixelSize.width / layout.sizePt.width;
   try {
-    for (const placement of layout.placements) {
-      const { page } = placement;
+    for (const { page, rectPt } of layout.placements) {
+      const pixelRect = computePixelRect(rectPt, layout.sizePt, pixelSize);
       const sourceImage =
         page.sourceType === 'pdf'
           ? await rasterizePdfPage(
               context,
               pdfState,
               page,
-              computeRasterSize(placement, pixelsPerPoint),
+              computeRasterSize(page, pixelRect),
             )
           : await loadDataImage(context, page.sourcePath);
       images.set(page.id, sourceImage);

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { EngineServices, SkiaApi } from '@/services';
 import type { PickedFile } from '@/services/pickers';
 import type { Rect, Size } from '@/types/geometry';
-import { convertSizeToRect, scaleToDimension } from '../geometry/shapes';
+import { convertSizeToRect, limitToDimension } from '../geometry/shapes';
 import { convertPickedImage } from '../import/importImage';
 import { cropImage } from '../photo/cropImage';
 import {
@@ -25,18 +25,13 @@ const MAX_PHOTO_DIMENSION = 2400;
 /** The search runs on a reduced copy; only the signature is read in full. */
 const SEARCH_DIMENSION = 768;
 
-function limitSize(size: Size, maxDimension: number): Size {
-  const dimension = Math.max(size.width, size.height);
-  return scaleToDimension(size, Math.min(dimension, maxDimension));
-}
-
 function extractSignature(skia: SkiaApi, photo: SkImage): SignaturePng {
   function readRegion(rect: Rect, size: Size): Uint8Array {
     return consumeImage(cropImage(skia, photo, rect, size), readRgbaPixels);
   }
 
   const photoSize = getImageSize(photo);
-  const searchSize = limitSize(photoSize, SEARCH_DIMENSION);
+  const searchSize = limitToDimension(photoSize, SEARCH_DIMENSION);
   const grid = createInkGrid(
     readRegion(convertSizeToRect(photoSize), searchSize),
     searchSize,
@@ -51,7 +46,7 @@ function extractSignature(skia: SkiaApi, photo: SkImage): SignaturePng {
     w: location.bounds.w * cellWidth,
     h: location.bounds.h * cellHeight,
   };
-  const size = limitSize(
+  const size = limitToDimension(
     { width: rect.w, height: rect.h },
     MAX_SIGNATURE_DIMENSION,
   );

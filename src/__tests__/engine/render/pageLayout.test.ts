@@ -38,6 +38,12 @@ test("Original keeps a photo's aspect ratio within A4", () => {
   });
 });
 
+test('Original keeps each side within the 3 to 14,400 points that readers accept', () => {
+  expect(
+    computePageLayout(createPage(28_800, 2, 'pdf'), 'original').sizePt,
+  ).toEqual({ width: 14_400, height: 3 });
+});
+
 test('centres each ID side in half the page with a 10 mm margin', () => {
   const side = createPage(100, 100);
   const { placements } = computePageLayout(

@@ -1,5 +1,6 @@
+import { convertRectToQuad } from '@/engine/geometry/shapes';
 import { rotatePage, straightenPage } from '@/engine/project/geometryEdits';
-import { consumeImage } from '@/engine/render/images';
+import { consumeImage, readRgbaPixels } from '@/engine/render/images';
 import {
   computePageLayout,
   computePixelSize,
@@ -11,12 +12,15 @@ import {
   getQuadrantColors,
   readBitmap,
 } from '@test/bitmap';
+import { findDarkBounds } from '@test/darkBounds';
 import { createTestEngineContext } from '@test/engineContext';
 import {
   createQuadrantImage,
   createSolidImage,
   importTestImage,
 } from '@test/fixtures/images';
+import { createPdfProject, createTextPdf } from '@test/fixtures/pdfs';
+import { readPdfPages } from '@test/readPdf';
 
 const TOP_HALF = { x: 0, y: 0, w: 1, h: 0.5 };
 let context;
@@ -96,4 +100,39 @@ test('Clean B/W on one ID side leaves the other in colour', async () => {
     getColorName(bitmap, 0.4, 0.15),
     getColorName(bitmap, 0.4, 0.65),
   ]).toEqual(['red', 'black']);
+});
+
+test.each([0, 7])(
+  'a redaction thinner than a pixel spans its width at %i degrees',
+  async straighten => {
+    const page = await importTestImage(
+      context,
+      await createSolidImage('white').png().toBuffer(),
+    );
+    const quad = convertRectToQuad({ x: 0.2, y: 0.5003, w: 0.6, h: 0.00001 });
+
+    const bitmap = await renderBitmap({
+      ...page,
+      straighten,
+      redactions: [{ id: 'line', quad }],
+    });
+
+    expect(findDarkBounds(bitmap)?.w).toBeCloseTo(0.6, 1);
+  },
+);
+
+test('a PDF page at a fractional position is drawn without resampling', async () => {
+  const bytes = await createTextPdf(['Sharp text']);
+  const project = await createPdfProject(context, [bytes]);
+  const sizePt = { width: 321, height: 400 };
+  const rectPt = { x: 10.5, y: 0, w: 300, h: 400 };
+  const layout = { sizePt, placements: [{ page: project.pages[0], rectPt }] };
+
+  const pixels = consumeImage(
+    await loadAndRenderPage(context, project, layout, sizePt),
+    image => readRgbaPixels(image, { ...rectPt, x: 11 }),
+  );
+
+  const [{ bitmap }] = await readPdfPages(bytes, { scale: 1 });
+  expect(Buffer.compare(pixels, bitmap.data)).toBe(0);
 });
