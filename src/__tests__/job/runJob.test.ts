@@ -25,6 +25,7 @@ beforeAll(async () => {
       .png()
       .toBuffer(),
     'sheet.png': createSolidImage('white', { width: 300, height: 300 })
+      .rotate(3)
       .extend({ top: 100, right: 100, bottom: 100, left: 100 })
       .png()
       .toBuffer(),
