@@ -3,6 +3,7 @@ import { PDFName, PDFRef } from '@cantoo/pdf-lib';
 import { importPdf } from '@/engine/import/importPdf';
 import { createPickedFile } from '@dev/shared/pickedFile';
 import { createTestEngineContext } from '@test/engineContext';
+import { registerFormXObject, setPageContent } from '@test/fixtures/pdfCopies';
 import {
   createDamagedPagePdf,
   createDynamicXfaPdf,
@@ -140,6 +141,23 @@ test('rasterises pages that are crops of one sheet', async () => {
   const { source } = await importBytes(await document.save());
 
   expect(source.isParseable).toBe(false);
+});
+
+test.each([
+  ['rasterises pages that show different parts', -400, false],
+  ['copies pages that show the same part', 0, true],
+])('%s of one XObject', async (_description, offsetY, isParseable) => {
+  const document = await createTextDocument(['', '']);
+  const Sheet = registerFormXObject(document, '0 0 100 100 re f');
+  [0, offsetY].forEach((y, pageIndex) =>
+    setPageContent(document.getPage(pageIndex), `3 0 0 8 0 ${y} cm /Sheet Do`, {
+      XObject: { Sheet },
+    }),
+  );
+
+  const { source } = await importBytes(await document.save());
+
+  expect(source.isParseable).toBe(isParseable);
 });
 
 test('skips a page whose content is missing', async () => {

@@ -36,3 +36,16 @@ test('counts unmatched q and Q operators', () => {
 test('throws on an unterminated string, which could hide later names', () => {
   expect(() => scanContent('(text /X1 Do')).toThrow('unterminated');
 });
+
+test.each([
+  ['has EXIF', 'BI /F /DCT ID \xff\xd8\xff\xe1 Exif \xff\xd9 EI'],
+  ['is inside ASCII85', 'BI /F [/A85 /DCT] ID s4IA1~> EI'],
+])('throws on an inline JPEG that %s', (_description, content) => {
+  expect(() => scanContent(content)).toThrow('metadata');
+});
+
+test('accepts an inline JPEG without metadata', () => {
+  expect(
+    listResourceKeys('BI /F /DCT ID \xff\xd8\xff\xe0 \xff\xd9 EI /X2 Do'),
+  ).toEqual(['XObject/X2']);
+});

@@ -1,11 +1,11 @@
-import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
-import isEqual from 'fast-deep-equal';
+import { PDFDocument, PDFName, type PDFObject } from '@cantoo/pdf-lib';
 import type { PdfInfo } from '@/services/pdfRasterizer';
-import type { Rect } from '@/types/geometry';
+import { sumValues } from '@/utils/sumValues';
 import type { EngineContext } from '../../context';
 import { MAX_PAGE_COUNT } from '../../project/pages';
 import { createPeriodicYield } from '../../scheduling';
-import { getStreams } from '../objects';
+import { getStreams, readStreamText } from '../objects';
+import { analyzeContent } from '../parse/analyzeContent';
 import type { ParsedPdf, StoredPdf } from '../parse/loadParsedPdf';
 import type { ParsedPage } from '../parse/parsePages';
 import { createCopyContext } from './copyContext';
@@ -15,6 +15,8 @@ import { copyPage } from './copyPage';
 
 /** A rasteriser may round a page's size to whole points. */
 const ASPECT_RATIO_TOLERANCE = 0.03;
+/** Content that only positions an XObject is shorter than this. */
+const MAX_PLACEMENT_BYTES = 256;
 
 /** pdf-lib and the rasteriser repair a damaged file differently, and the applicant sees the latter. */
 export function assertSamePages(
@@ -45,21 +47,41 @@ export function assertSamePages(
   });
 }
 
-/** When pages are crops of one sheet, a copy of one contains the others. */
+/** Returns the XObject of a page that draws nothing else. */
+function findSoleXObject({ dict }: ParsedPage): PDFObject | undefined {
+  const streams = getStreams(dict, 'Contents');
+  if (
+    sumValues(streams.map(stream => stream.contents.length)) >
+    MAX_PLACEMENT_BYTES
+  ) {
+    return undefined;
+  }
+  const [resource, ...otherResources] = analyzeContent(dict).resources.filter(
+    ({ category }) => category === 'XObject' || category === 'Font',
+  );
+  return resource?.category === 'XObject' && otherResources.length === 0
+    ? resource.value
+    : undefined;
+}
+
+/**
+ * When pages show different parts of one content stream or XObject, such as a
+ * tall screenshot, a copy of one contains the others.
+ */
 export function assertSeparateContent({ pages }: ParsedPdf): void {
-  const cropBoxByContents = new Map<string, Rect>();
-  for (const { dict, cropBox } of pages) {
-    const contents = String(dict.get(PDFName.Contents));
-    const otherCropBox = cropBoxByContents.get(contents) ?? cropBox;
-    if (
-      getStreams(dict, 'Contents').length > 0 &&
-      !isEqual(cropBox, otherCropBox)
-    ) {
-      throw new Error(
-        `Pages with different crop boxes share /Contents ${contents}`,
-      );
+  const viewBySheet = new Map<string, string>();
+  for (const page of pages) {
+    const streams = getStreams(page.dict, 'Contents');
+    const xObject = findSoleXObject(page);
+    const sheet = String(xObject ?? page.dict.get(PDFName.Contents));
+    const view = JSON.stringify([
+      page.cropBox,
+      xObject && streams.map(readStreamText),
+    ]);
+    if (streams.length > 0 && view !== (viewBySheet.get(sheet) ?? view)) {
+      throw new Error(`Pages show different parts of object ${sheet}`);
     }
-    cropBoxByContents.set(contents, cropBox);
+    viewBySheet.set(sheet, view);
   }
 }
 

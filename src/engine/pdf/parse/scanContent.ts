@@ -32,6 +32,10 @@ const TOKEN =
 const INLINE_IMAGE_END =
   /(?<![!-=?-~])EI(?=$|[\t\n\r ](?:[\t\n\r -~]{5}|[\0\t\n\r -~]{0,4}$))/g;
 
+/** The markers of a JPEG's APP1 to APP13, APP15 and comment segments. */
+const JPEG_METADATA = /\xff[\xe1-\xed\xef\xfe]/;
+const JPEG_START = /^\s*\xff\xd8/;
+
 function findStringEnd(content: string, startIndex: number): number {
   let depth = 1;
   for (let index = startIndex; index < content.length; index++) {
@@ -55,6 +59,16 @@ function findInlineImageEnd(content: string, startIndex: number): number {
   return INLINE_IMAGE_END.lastIndex;
 }
 
+/** Content is copied unchanged, so an inline JPEG cannot be stripped, or inspected inside another filter. */
+function assertNoInlineMetadata(dictionary: string, data: string): void {
+  if (
+    dictionary.includes('/DCT') &&
+    (!JPEG_START.test(data) || JPEG_METADATA.test(data))
+  ) {
+    throw new Error('An inline JPEG may contain metadata');
+  }
+}
+
 /** Scans a decoded content stream. Names inside strings, comments and image data do not count. */
 export function scanContent(content: string): ContentSummary {
   const resourceKeys = new Set<string>();
@@ -68,7 +82,12 @@ export function scanContent(content: string): ContentSummary {
     if (token === '(') {
       TOKEN.lastIndex = findStringEnd(content, TOKEN.lastIndex);
     } else if (token === 'ID') {
-      TOKEN.lastIndex = findInlineImageEnd(content, TOKEN.lastIndex);
+      const dataIndex = TOKEN.lastIndex;
+      TOKEN.lastIndex = findInlineImageEnd(content, dataIndex);
+      assertNoInlineMetadata(
+        content.slice(content.lastIndexOf('BI', dataIndex), dataIndex),
+        content.slice(dataIndex, TOKEN.lastIndex),
+      );
     } else if (token === 'q') {
       depth++;
     } else if (token === 'Q' && depth > 0) {
