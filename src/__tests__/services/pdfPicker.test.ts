@@ -6,16 +6,14 @@ jest.mock('@react-native-documents/picker', () =>
 );
 
 async function pickPdf(overrides = {}) {
-  jest
-    .mocked(pick)
-    .mockResolvedValue([
-      {
-        uri: 'content://documents/1',
-        name: 'Bank 1/2.pdf',
-        size: 900,
-        ...overrides,
-      },
-    ]);
+  jest.mocked(pick).mockResolvedValue([
+    {
+      uri: 'content://documents/1',
+      name: 'Bank 1/2.pdf',
+      size: 900,
+      ...overrides,
+    },
+  ]);
   const [file] = await pdfPicker.pickPdfs();
   return file;
 }
