@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import ar from '@/i18n/locales/ar.json';
+import de from '@/i18n/locales/de.json';
 import { getColorName } from '@test/bitmap';
 import { createSolidImage } from '@test/fixtures/images';
 import { readPdfPages } from '@test/readPdf';
@@ -113,4 +114,17 @@ test('the last of 200 pages can be deleted after a restart', async ({
   await getButton(page, 'Delete 1 page').click();
 
   await expect(getButton(page, /^Page \d+$/)).toHaveCount(199);
+});
+
+test.describe('in German on a small phone', () => {
+  test.use({ locale: 'de', viewport: { width: 320, height: 568 } });
+
+  test('the footer buttons of the Editor share one row', async ({ page }) => {
+    await pickFiles(page, de.import.photos, ['dev/samples/id-front-scan.jpg']);
+
+    const addPosition = await getPosition(getButton(page, de.editor.addPages));
+    const exportPosition = await getPosition(getButton(page, de.editor.export));
+
+    expect(addPosition.y).toBe(exportPosition.y);
+  });
 });

@@ -19,12 +19,14 @@ export async function restartApp(services: TestServices): Promise<void> {
 }
 
 /** Calls the AppState listeners that are still subscribed. */
-export function changeAppState(state: AppStateStatus): void {
+export async function changeAppState(state: AppStateStatus): Promise<void> {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   const subscribedCalls = calls.filter(
     (_call, index) => results[index].value.remove.mock.calls.length === 0,
   );
-  act(() => subscribedCalls.forEach(([, listener]) => listener(state)));
+  await act(async () =>
+    subscribedCalls.forEach(([, listener]) => listener(state)),
+  );
 }
 
 /** Waits until the button is enabled, then presses it. */

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Calls `onBack` in place of Android's Back action while the component is mounted. */
-export function useHardwareBack(onBack: () => void): void {
+/** Calls `onBack` in place of Android's Back action while the component is mounted and `isEnabled`. */
+export function useHardwareBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return;
     }
     const subscription = BackHandler.addEventListener(
@@ -17,5 +17,5 @@ export function useHardwareBack(onBack: () => void): void {
       },
     );
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

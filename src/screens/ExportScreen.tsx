@@ -80,7 +80,6 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
 
   return (
     <OptionsStep
-      project={project}
       form={form}
       errorCode={build.errorCode}
       onBuild={startBuild}

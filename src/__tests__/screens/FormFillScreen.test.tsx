@@ -90,7 +90,7 @@ test('leaving the app saves text that was just typed', async () => {
   const setItem = jest.spyOn(services.keyValueStore, 'setItem');
 
   typeAnswer('Full name', 'Ọlá');
-  changeAppState('background');
+  await changeAppState('background');
 
   expect(setItem).toHaveBeenCalledWith(
     expect.any(String),

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { AppError } from '@/utils/errors';
 import {
+  changeAppState,
   launchApp,
   launchEditor,
   loadStoredProjects,
@@ -20,7 +21,6 @@ let services;
 let scanPages;
 
 beforeEach(async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   services = await createTestServices();
   scanPages = services.documentScanner.scanPages;
   scanPages.mockResolvedValue([
@@ -49,14 +49,6 @@ function deferScan() {
   let resolveScan;
   scanPages.mockReturnValue(new Promise(resolve => (resolveScan = resolve)));
   return resolveScan;
-}
-
-function emitForeground() {
-  return act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) {
-      listener('active');
-    }
-  });
 }
 
 describe('scanner results', () => {
@@ -178,7 +170,7 @@ describe('denied permission', () => {
   });
 
   test('scans when the app returns with the permission granted', async () => {
-    await emitForeground();
+    await changeAppState('active');
     await waitForEditor();
 
     expect(await loadPageColors(services)).toEqual(['red', 'blue']);
@@ -187,7 +179,7 @@ describe('denied permission', () => {
   test('does not prompt again when the app returns with it still denied', async () => {
     services.permissions.checkCamera.mockResolvedValue('denied');
 
-    await emitForeground();
+    await changeAppState('active');
 
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
     expect(services.permissions.requestCamera).toHaveBeenCalledTimes(1);

@@ -11,8 +11,8 @@ import {
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
-  /** React Native treats `left` as start and `right` as end. */
-  align?: 'left' | 'center' | 'right';
+  /** React Native treats `left` as start. */
+  align?: 'left' | 'center';
 }
 
 export function AppText({

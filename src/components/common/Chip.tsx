@@ -10,26 +10,18 @@ interface Props {
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
-  /** Makes the chip a radio option. Without it the chip is a button. */
-  isSelected?: boolean;
-  disabled?: boolean;
+  isSelected: boolean;
 }
 
-export function Chip({
-  label,
-  onPress,
-  icon,
-  isSelected,
-  disabled,
-}: Props): ReactNode {
+/** One option of a `ChipGroup`. */
+export function Chip({ label, onPress, icon, isSelected }: Props): ReactNode {
   const colors = useColors();
   const contentColor = isSelected ? 'accent' : 'text';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      disabled={disabled}
       onPress={onPress}
       style={[
         styles.chip,

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing, useColors } from '@/theme';
-import { AppText } from './AppText';
 
-export function LoadingView({ message }: { message?: string }): ReactNode {
+export function LoadingView(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -14,11 +13,6 @@ export function LoadingView({ message }: { message?: string }): ReactNode {
         color={colors.accent}
         aria-label={t('common.loading')}
       />
-      {message !== undefined && (
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -28,7 +22,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
     padding: spacing.lg,
   },
 });

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { createActionProps } from '@/components/common/accessibilityActions';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { PageThumbnail } from '@/components/common/PageThumbnail';
@@ -45,24 +46,21 @@ function PageTileView({
     { name: 'moveEarlier', label: t('editor.moveEarlier'), toIndex: index - 1 },
     { name: 'moveLater', label: t('editor.moveLater'), toIndex: index + 1 },
     { name: 'moveToFront', label: t('editor.moveToFront'), toIndex: 0 },
-  ].filter(
-    ({ toIndex }) => toIndex !== index && toIndex >= 0 && toIndex < pageCount,
-  );
-
-  function performMove(actionName: string): void {
-    const move = moves.find(({ name }) => name === actionName);
-    if (move) {
-      onMove(index, move.toIndex);
-    }
-  }
+  ]
+    .filter(
+      ({ toIndex }) => toIndex !== index && toIndex >= 0 && toIndex < pageCount,
+    )
+    .map(move => ({
+      ...move,
+      performAction: () => onMove(index, move.toIndex),
+    }));
 
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isSelected}
-      accessibilityActions={moves}
-      onAccessibilityAction={event => performMove(event.nativeEvent.actionName)}
+      {...createActionProps(moves)}
       disabled={disabled}
       onPress={() => onPress(page)}
       style={[

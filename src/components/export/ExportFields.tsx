@@ -9,18 +9,12 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { PresetField } from '@/components/presets/PresetField';
 import { hasFormFields } from '@/engine/project/pdfSources';
 import { useFormatSize } from '@/hooks/useFormatSize';
-import type { Project } from '@/types/project';
 import { FileNameField } from './FileNameField';
 import type { ExportForm } from './useExportForm';
 
-interface Props {
-  project: Project;
-  form: ExportForm;
-}
-
-export function ExportFields({ project, form }: Props): ReactNode {
+export function ExportFields({ form }: { form: ExportForm }): ReactNode {
   const { t } = useTranslation();
-  const { preset, values, setValues } = form;
+  const { project, preset, values, setValues } = form;
   const formatSize = useFormatSize(preset ?? undefined);
   const isPdf = values.format === 'pdf';
   const hasSeveralPages = project.pages.length > 1;
@@ -47,7 +41,7 @@ export function ExportFields({ project, form }: Props): ReactNode {
         bytesPerMegabyte={preset?.bytesPerMegabyte}
         hint={getLimitHint()}
       />
-      <FileNameField form={form} projectName={project.name} />
+      <FileNameField form={form} />
       <ChipGroup
         label={t('export.format')}
         options={[

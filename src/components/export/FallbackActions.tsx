@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { findPreset } from '@/data/presets';
-import { listSourcePages } from '@/engine/project/pages';
+import { listConvertiblePages } from '@/engine/export/listConvertiblePages';
 import { useAppNavigation } from '@/navigation/routes';
 import type { ExportResult } from '@/types/export';
 import type { SourcePage } from '@/types/page';
@@ -18,19 +17,6 @@ interface Props {
   result: ExportResult;
   onRemoveColor: (pages: SourcePage[]) => void;
   onSplit: () => void;
-}
-
-/** Black and white makes a JPG larger, and would turn a copied page's text into an image. */
-function listConvertiblePages(
-  { pages, presetId }: Project,
-  { options, copiedPageIds }: ExportResult,
-): SourcePage[] {
-  if (options.format === 'jpg' || findPreset(presetId)?.requiresColor) {
-    return [];
-  }
-  return listSourcePages(pages).filter(
-    page => page.filter !== 'bw' && !copiedPageIds.includes(page.id),
-  );
 }
 
 /** The ways to a smaller or sharper file that apply to `result`. */

@@ -7,14 +7,10 @@ import { suggestFileName } from '@/data/presetFileName';
 import { createFileName, createPageFileName } from '@/utils/fileName';
 import type { ExportForm } from './useExportForm';
 
-interface Props {
-  form: ExportForm;
-  projectName: string;
-}
-
-export function FileNameField({ form, projectName }: Props): ReactNode {
+export function FileNameField({ form }: { form: ExportForm }): ReactNode {
   const { t } = useTranslation();
   const { fileName, format } = form.values;
+  const projectName = form.project.name;
   const firstFileName =
     format === 'jpg'
       ? createPageFileName(fileName, projectName, 1)

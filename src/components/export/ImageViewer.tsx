@@ -22,7 +22,7 @@ import {
   type Zoom,
   type ZoomArea,
 } from '@/engine/edit/zoom';
-import { fitSizeInRect } from '@/engine/geometry/shapes';
+import { convertSizeToRect, fitSizeInRect } from '@/engine/geometry/shapes';
 import type { PdfViewerProps } from '@/services/pdfViewer';
 import type { Size } from '@/types/geometry';
 import { getBaseName } from '@/utils/filePath';
@@ -56,7 +56,7 @@ function ZoomableImage({
   const { fileSystem } = useServices();
   const [imageSize, setImageSize] = useState(viewportSize);
   const zoom = useSharedValue(INITIAL_ZOOM);
-  const bounds = { x: 0, y: 0, w: viewportSize.width, h: viewportSize.height };
+  const bounds = convertSizeToRect(viewportSize);
   const area = {
     viewportSize,
     bounds,

@@ -8,12 +8,10 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { findCurrentExport } from '@/store/exportOptions';
 import type { ExportState } from '@/store/exportStore';
-import type { Project } from '@/types/project';
 import { ExportFields } from './ExportFields';
 import type { ExportForm } from './useExportForm';
 
 interface Props {
-  project: Project;
   form: ExportForm;
   errorCode: ExportState['errorCode'];
   onBuild: () => void;
@@ -22,7 +20,6 @@ interface Props {
 
 /** `children` are notices to show above the fields. */
 export function OptionsStep({
-  project,
   form,
   errorCode,
   onBuild,
@@ -30,6 +27,7 @@ export function OptionsStep({
   children,
 }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
+  const { project } = form;
   const { lastExport, revision } = project;
   const footer = (
     <ButtonRow>
@@ -69,7 +67,7 @@ export function OptionsStep({
         <Notice message={t('export.outdated')} />
       )}
       {children}
-      <ExportFields project={project} form={form} />
+      <ExportFields form={form} />
       <DiscardGuard hasChanges={form.options === null} />
     </Screen>
   );

@@ -2,17 +2,20 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { ResultFooter } from '@/components/common/ResultFooter';
 import { Screen } from '@/components/common/Screen';
 import { SizeSummary } from '@/components/common/SizeSummary';
+import { useServices } from '@/contexts/AppContext';
 import {
   getDecidingBytes,
   getResultStatus,
 } from '@/engine/export/resultStatus';
+import { useAppNavigation } from '@/navigation/routes';
+import { resolveDataPath } from '@/storage/paths';
 import { FileRows } from './FileRows';
 import { LargestPages } from './LargestPages';
 import { QualityReading } from './QualityReading';
 import { ResultAdvice, type ResultAdviceProps } from './ResultAdvice';
-import { ResultFooter } from './ResultFooter';
 import { ResultNotes } from './ResultNotes';
 
 interface Props extends ResultAdviceProps {
@@ -26,6 +29,8 @@ export function ResultStep({
   ...adviceProps
 }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { fileSystem } = useServices();
   const { project, result, limits } = adviceProps;
   const fileCount = result.files.length;
   return (
@@ -33,9 +38,17 @@ export function ResultStep({
       title={t('export.title')}
       footer={
         <ResultFooter
-          projectId={project.id}
-          result={result}
+          paths={result.files.map(file =>
+            resolveDataPath(fileSystem, file.path),
+          )}
+          mimeType={
+            result.options.format === 'jpg' ? 'image/jpeg' : 'application/pdf'
+          }
+          saveToPhotosLabel={t('export.saveToPhotos')}
           onChangeOptions={onChangeOptions}
+          onPreview={() =>
+            navigation.navigate('ExportPreview', { projectId: project.id })
+          }
         />
       }
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  computeEdgePercentages,
   getEdgePositions,
   moveCropEdges,
   normalizeRect,
@@ -81,9 +82,6 @@ function OverlayElement({
   const { t } = useTranslation();
   const { id } = overlay;
   const bounds = computeBounds(overlay.quad);
-  const { left, top, right, bottom } = getEdgePositions(
-    normalizeRect(bounds, scene.pageRect),
-  );
 
   function getLabel(): string {
     if (scene.tool === 'redact') {
@@ -103,12 +101,10 @@ function OverlayElement({
       aria-label={getLabel()}
       aria-selected={id === editor.selectedOverlayId}
       onAccessibilityTap={() => editor.selectOverlay(id)}
-      aria-valuetext={t('pageTool.position', {
-        left: Math.round(100 * left),
-        right: Math.round(100 * right),
-        top: Math.round(100 * top),
-        bottom: Math.round(100 * bottom),
-      })}
+      aria-valuetext={t(
+        'pageTool.position',
+        computeEdgePercentages(bounds, scene.pageRect),
+      )}
       actions={[
         {
           name: 'activate',

@@ -11,7 +11,7 @@ import type { Point, Quad } from '@/types/geometry';
 
 const LINE_WIDTH = 1.5;
 const HANDLE_DIAMETER = 12;
-const HALO_DIAMETER = 16;
+const BORDER_DIAMETER = 16;
 
 interface Props {
   quad: DerivedValue<Quad>;
@@ -36,7 +36,7 @@ export function HandleFrame({ quad, zoom, hasSideHandles }: Props): ReactNode {
     ...(hasSideHandles ? listMidpoints(quad.get()) : []),
   ]);
   const lineWidth = useDerivedValue(() => LINE_WIDTH / zoom.get().scale);
-  const haloWidth = useDerivedValue(() => HALO_DIAMETER / zoom.get().scale);
+  const borderWidth = useDerivedValue(() => BORDER_DIAMETER / zoom.get().scale);
   const handleWidth = useDerivedValue(() => HANDLE_DIAMETER / zoom.get().scale);
   return (
     <Group style="stroke" strokeCap="round" color={pageColors.handle}>
@@ -44,7 +44,7 @@ export function HandleFrame({ quad, zoom, hasSideHandles }: Props): ReactNode {
       <Points
         mode="points"
         points={handles}
-        strokeWidth={haloWidth}
+        strokeWidth={borderWidth}
         color={pageColors.paper}
       />
       <Points mode="points" points={handles} strokeWidth={handleWidth} />

@@ -16,7 +16,7 @@ export function RedactPanel({ editor }: { editor: PageEditor }): ReactNode {
     ({ id }) => id === editor.selectedOverlayId,
   );
 
-  function addBox(): void {
+  function addDefaultRedaction(): void {
     const redaction = createRedaction(editor.page, editor.zoom.get().center);
     editor.editPage(page => addRedaction(page, redaction));
     editor.selectOverlay(redaction.id);
@@ -34,7 +34,7 @@ export function RedactPanel({ editor }: { editor: PageEditor }): ReactNode {
         <ToolButton
           icon={SquarePlus}
           label={t('pageTool.redact.addBox')}
-          onPress={addBox}
+          onPress={addDefaultRedaction}
         />
       </View>
     </PanelRow>

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  createActionProps,
+  type AccessibilityAction,
+} from '@/components/common/accessibilityActions';
 import type { Scene } from '@/engine/edit/scene';
 import type { Rect } from '@/types/geometry';
-
-interface ElementAction {
-  name: string;
-  /** Omitted for the standard actions, which the system names. */
-  label?: string;
-  performAction: () => void;
-}
 
 interface Props extends ViewProps {
   scene: Scene;
   /** In scene coordinates. */
   rect: Rect;
-  actions?: ElementAction[];
+  actions?: AccessibilityAction[];
 }
 
 /** An invisible view that exposes one part of the canvas to screen readers. */
@@ -28,15 +25,7 @@ export function SceneElement({
     <View
       accessible
       {...props}
-      accessibilityActions={actions.map(({ name, label }) => ({
-        name,
-        ...(label && { label }),
-      }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        actions
-          .find(({ name }) => name === nativeEvent.actionName)
-          ?.performAction()
-      }
+      {...createActionProps(actions)}
       style={[
         styles.element,
         {

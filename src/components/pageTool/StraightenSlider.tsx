@@ -3,6 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { createActionProps } from '@/components/common/accessibilityActions';
 import { AppText } from '@/components/common/AppText';
 import { DirectionView } from '@/components/common/DirectionView';
 import { IconButton } from '@/components/common/IconButton';
@@ -10,7 +11,8 @@ import { MAX_STRAIGHTEN_DEGREES } from '@/engine/project/geometryEdits';
 import { controlHeight, spacing, useColors } from '@/theme';
 import { clampValue } from '@/utils/clampValue';
 
-const ACCESSIBILITY_STEP_DEGREES = 0.5;
+/** The step of one screen reader action. */
+const STEP_DEGREES = 0.5;
 
 /** The slider counts from -15 degrees, because it treats a `value` of 0 as unset. */
 function convertToDegrees(sliderValue: number): number {
@@ -35,11 +37,7 @@ export function StraightenSlider({
   const label = t('pageTool.rotate.straighten');
   const valueText = t('pageTool.rotate.degrees', { value: degrees });
 
-  function stepDegrees(actionName: string): void {
-    const step =
-      actionName === 'increment'
-        ? ACCESSIBILITY_STEP_DEGREES
-        : -ACCESSIBILITY_STEP_DEGREES;
+  function addDegrees(step: number): void {
     onSave(
       clampValue(
         savedDegrees + step,
@@ -57,10 +55,10 @@ export function StraightenSlider({
         accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={event =>
-          stepDegrees(event.nativeEvent.actionName)
-        }
+        {...createActionProps([
+          { name: 'increment', performAction: () => addDegrees(STEP_DEGREES) },
+          { name: 'decrement', performAction: () => addDegrees(-STEP_DEGREES) },
+        ])}
         style={styles.control}
       >
         <View style={styles.caption}>

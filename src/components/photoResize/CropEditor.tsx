@@ -8,6 +8,8 @@ import {
 } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { MeasuredView } from '@/components/common/MeasuredView';
+import { computeEdgePercentages } from '@/engine/edit/cropEdits';
+import { convertSizeToRect } from '@/engine/geometry/shapes';
 import { computeFrameRect, type CropFrame } from '@/engine/photo/cropFrame';
 import { CropControls } from './CropControls';
 import { CropViewport } from './CropViewport';
@@ -28,13 +30,9 @@ export function CropEditor(props: Props): ReactNode {
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
 
   function describePosition(describedFrame: CropFrame): string {
-    const { x, y, w, h } = computeFrameRect(describedFrame, sizes);
-    return t('pageTool.position', {
-      left: Math.round((100 * x) / sizes.photoSize.width),
-      right: Math.round((100 * (x + w)) / sizes.photoSize.width),
-      top: Math.round((100 * y) / sizes.photoSize.height),
-      bottom: Math.round((100 * (y + h)) / sizes.photoSize.height),
-    });
+    const frameRect = computeFrameRect(describedFrame, sizes);
+    const photoRect = convertSizeToRect(sizes.photoSize);
+    return t('pageTool.position', computeEdgePercentages(frameRect, photoRect));
   }
 
   function stepFrame(nextFrame: CropFrame): void {

@@ -1,22 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import ImageDown from 'lucide-react-native/icons/image-down';
-import Share from 'lucide-react-native/icons/share';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
+import { ResultFooter } from '@/components/common/ResultFooter';
 import { Screen } from '@/components/common/Screen';
 import { SizeSummary } from '@/components/common/SizeSummary';
-import { ToolButton } from '@/components/common/ToolButton';
 import { useServices } from '@/contexts/AppContext';
 import type { ResizedPhoto } from '@/engine/photo/resizePhoto';
-import { useFileOutput } from '@/hooks/useFileOutput';
 import { useFormatSize } from '@/hooks/useFormatSize';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { spacing, useColors } from '@/theme';
@@ -28,11 +22,6 @@ interface Props {
   onChangeOptions: () => void;
 }
 
-function HardwareBackListener({ onBack }: { onBack: () => void }): null {
-  useHardwareBack(onBack);
-  return null;
-}
-
 export function ResizeResultStep({
   result: { path, bytes, quality, fitted, options },
   bytesPerMegabyte,
@@ -42,36 +31,18 @@ export function ResizeResultStep({
   const colors = useColors();
   const isFocused = useIsFocused();
   const { fileSystem } = useServices();
-  const output = useFileOutput([path], 'image/jpeg');
   const { outputSize, maxBytes, minBytes } = options;
   const limits = { maxBytes, minBytes, bytesPerMegabyte };
   const formatSize = useFormatSize(limits);
+  useHardwareBack(onChangeOptions, isFocused);
 
   const footer = (
-    <>
-      <View style={styles.tools}>
-        <ToolButton
-          icon={SlidersHorizontal}
-          label={t('export.changeOptions')}
-          onPress={onChangeOptions}
-        />
-        <ToolButton
-          icon={FolderDown}
-          label={t('export.saveToFiles')}
-          onPress={output.saveToFiles}
-        />
-        <ToolButton
-          icon={ImageDown}
-          label={t('photoResize.saveToPhotos')}
-          onPress={output.saveToPhotos}
-        />
-      </View>
-      <Button
-        icon={Share}
-        label={t('export.share')}
-        onPress={output.shareFiles}
-      />
-    </>
+    <ResultFooter
+      paths={[path]}
+      mimeType="image/jpeg"
+      saveToPhotosLabel={t('photoResize.saveToPhotos')}
+      onChangeOptions={onChangeOptions}
+    />
   );
 
   return (
@@ -105,13 +76,11 @@ export function ResizeResultStep({
           </AppText>
         </View>
       </Card>
-      {isFocused && <HardwareBackListener onBack={onChangeOptions} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row' },
   preview: { flexGrow: 1 },
   image: { flexGrow: 1, minHeight: 160 },
   caption: { gap: spacing.xs },

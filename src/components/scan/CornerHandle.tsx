@@ -4,17 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createActionProps } from '@/components/common/accessibilityActions';
 import { HANDLE_TARGET_SIZE, moveCorner } from '@/engine/edit/cornerGeometry';
+import { MOVE_STEPS } from '@/engine/edit/overlaySteps';
 import type { Quad, Rect } from '@/types/geometry';
-
-/** One screen reader action moves a corner by this fraction of the photo. */
-const STEP = 0.02;
-const STEP_ACTIONS = [
-  { name: 'moveUp', x: 0, y: -STEP },
-  { name: 'moveDown', x: 0, y: STEP },
-  { name: 'moveLeft', x: -STEP, y: 0 },
-  { name: 'moveRight', x: STEP, y: 0 },
-] as const;
 
 interface Props {
   label: string;
@@ -65,13 +58,14 @@ export function CornerHandle({
       }
     });
 
-  function performStep(actionName: string): void {
-    const step = STEP_ACTIONS.find(({ name }) => name === actionName);
-    if (step) {
+  const moves = MOVE_STEPS.map(step => ({
+    name: step.name,
+    label: t(`pageTool.steps.${step.name}`),
+    performAction() {
       const offset = { x: step.x * photoRect.w, y: step.y * photoRect.h };
       onCommit(moveCorner(quad, index, offset, photoRect));
-    }
-  }
+    },
+  }));
 
   return (
     <GestureDetector gesture={pan}>
@@ -83,13 +77,7 @@ export function CornerHandle({
           x: Math.round((100 * Math.abs(x - photoRect.x)) / photoRect.w),
           y: Math.round((100 * Math.abs(y - photoRect.y)) / photoRect.h),
         })}
-        accessibilityActions={STEP_ACTIONS.map(({ name }) => ({
-          name,
-          label: t(`pageTool.steps.${name}`),
-        }))}
-        onAccessibilityAction={event =>
-          performStep(event.nativeEvent.actionName)
-        }
+        {...createActionProps(moves)}
         style={[
           styles.target,
           { left: x - HANDLE_TARGET_SIZE / 2, top: y - HANDLE_TARGET_SIZE / 2 },

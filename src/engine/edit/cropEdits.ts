@@ -77,3 +77,17 @@ export function normalizeRect(rect: Rect, pageRect: Rect): Rect {
     h: roundFraction(rect.h / pageRect.h),
   };
 }
+
+/** Returns the edges of `rect` in whole percentages of `pageRect`. */
+export function computeEdgePercentages(
+  rect: Rect,
+  pageRect: Rect,
+): Record<CropEdge, number> {
+  const edges = getEdgePositions(normalizeRect(rect, pageRect));
+  return {
+    left: Math.round(100 * edges.left),
+    top: Math.round(100 * edges.top),
+    right: Math.round(100 * edges.right),
+    bottom: Math.round(100 * edges.bottom),
+  };
+}

@@ -3,14 +3,15 @@ import { constrainQuad, moveQuad, scaleQuad } from './quadEdits';
 import type { Scene } from './scene';
 
 /** In fractions of the page. */
-const MOVE_STEP = 0.02;
+const MOVE_DISTANCE = 0.02;
 const SCALE_STEP = 1.25;
 
-const MOVES = [
-  { name: 'moveUp', x: 0, y: -MOVE_STEP },
-  { name: 'moveDown', x: 0, y: MOVE_STEP },
-  { name: 'moveLeft', x: -MOVE_STEP, y: 0 },
-  { name: 'moveRight', x: MOVE_STEP, y: 0 },
+/** The offsets of a screen reader's move actions. */
+export const MOVE_STEPS = [
+  { name: 'moveUp', x: 0, y: -MOVE_DISTANCE },
+  { name: 'moveDown', x: 0, y: MOVE_DISTANCE },
+  { name: 'moveLeft', x: -MOVE_DISTANCE, y: 0 },
+  { name: 'moveRight', x: MOVE_DISTANCE, y: 0 },
 ] as const;
 
 const REDACTION_SCALES = [
@@ -27,7 +28,7 @@ const ANNOTATION_SCALES = [
 
 interface OverlayStep {
   name: (
-    typeof MOVES | typeof REDACTION_SCALES | typeof ANNOTATION_SCALES
+    typeof MOVE_STEPS | typeof REDACTION_SCALES | typeof ANNOTATION_SCALES
   )[number]['name'];
   /** The overlay after the step, in scene coordinates. */
   quad: Quad;
@@ -40,7 +41,7 @@ export function listOverlaySteps(
 ): OverlayStep[] {
   const scales = tool === 'redact' ? REDACTION_SCALES : ANNOTATION_SCALES;
   return [
-    ...MOVES.map(({ name, x, y }) => ({
+    ...MOVE_STEPS.map(({ name, x, y }) => ({
       name,
       quad: moveQuad(quad, { x: x * pageRect.w, y: y * pageRect.h }, pageRect),
     })),

@@ -40,9 +40,9 @@ function computePhotoStart(
   pointsPerPixel: number,
 ): number {
   'worklet';
-  const slack = availableLength - length * pointsPerPixel;
-  const alignment = slack >= 0 ? 0.5 : frameFraction;
-  return VIEWPORT_PADDING + slack * alignment - start * pointsPerPixel;
+  const freeLength = availableLength - length * pointsPerPixel;
+  const alignment = freeLength >= 0 ? 0.5 : frameFraction;
+  return VIEWPORT_PADDING + freeLength * alignment - start * pointsPerPixel;
 }
 
 /** Keeps the whole frame visible, even beyond the photo, and large enough to drag. */

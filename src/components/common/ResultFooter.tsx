@@ -6,32 +6,33 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/common/Button';
-import { ToolButton } from '@/components/common/ToolButton';
-import { useServices } from '@/contexts/AppContext';
 import { useFileOutput } from '@/hooks/useFileOutput';
-import { useAppNavigation } from '@/navigation/routes';
-import { resolveDataPath } from '@/storage/paths';
-import type { ExportResult } from '@/types/export';
+import type { OutputMimeType } from '@/services/fileOutput';
+import { Button } from './Button';
+import { ToolButton } from './ToolButton';
 
 interface Props {
-  projectId: string;
-  result: ExportResult;
+  /** Absolute paths of the finished files. */
+  paths: string[];
+  mimeType: OutputMimeType;
+  /** Shown only for JPGs. */
+  saveToPhotosLabel: string;
   onChangeOptions: () => void;
+  onPreview?: () => void;
 }
 
+/** Share and the ways to save a finished export or photo. */
 export function ResultFooter({
-  projectId,
-  result,
+  paths,
+  mimeType,
+  saveToPhotosLabel,
   onChangeOptions,
+  onPreview,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { fileSystem } = useServices();
-  const isJpg = result.options.format === 'jpg';
   const { shareFiles, saveToFiles, saveToPhotos } = useFileOutput(
-    result.files.map(file => resolveDataPath(fileSystem, file.path)),
-    isJpg ? 'image/jpeg' : 'application/pdf',
+    paths,
+    mimeType,
   );
   return (
     <>
@@ -41,20 +42,22 @@ export function ResultFooter({
           label={t('export.changeOptions')}
           onPress={onChangeOptions}
         />
-        <ToolButton
-          icon={Eye}
-          label={t('export.preview.title')}
-          onPress={() => navigation.navigate('ExportPreview', { projectId })}
-        />
+        {onPreview && (
+          <ToolButton
+            icon={Eye}
+            label={t('export.preview.title')}
+            onPress={onPreview}
+          />
+        )}
         <ToolButton
           icon={FolderDown}
           label={t('export.saveToFiles')}
           onPress={saveToFiles}
         />
-        {isJpg && (
+        {mimeType === 'image/jpeg' && (
           <ToolButton
             icon={ImageDown}
-            label={t('export.saveToPhotos')}
+            label={saveToPhotosLabel}
             onPress={saveToPhotos}
           />
         )}
