@@ -4,7 +4,7 @@ export interface CodeWord {
   bitCount: number;
 }
 
-export interface RunCodes {
+interface RunCodes {
   /** Indexed by run length, from 0 to 63. */
   terminating: CodeWord[];
   /** For run lengths 64, 128 and so on to 2560. */

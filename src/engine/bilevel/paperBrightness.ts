@@ -21,7 +21,7 @@ const WRITING_RATIO = 0.55;
 /** Stands in for the paper under a dark area, as a fraction of white. */
 const HIDDEN_PAPER_RATIO = 0.7;
 
-export interface PaperBrightness {
+interface PaperBrightness {
   /** Pixels along one side of a square cell. */
   cellSize: number;
   columnCount: number;

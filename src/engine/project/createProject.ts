@@ -1,7 +1,7 @@
 import type { Project } from '@/types/project';
 import { createId } from '@/utils/createId';
 
-export type ProjectFields = Pick<Project, 'name'> & Partial<Project>;
+type ProjectFields = Pick<Project, 'name'> & Partial<Project>;
 
 export function createProject(fields: ProjectFields): Project {
   const timestamp = new Date().toISOString();

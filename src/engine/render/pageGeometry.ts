@@ -12,7 +12,7 @@ import {
 import { rotateSize } from '../geometry/shapes';
 import { correctPerspective } from '../scan/correctPerspective';
 
-export interface PageGeometry {
+interface PageGeometry {
   /** The edited page, in the units of `sourceSize`. */
   contentSize: Size;
   /** Maps fractions of the source to fractions of the edited page. */

@@ -21,7 +21,7 @@ const MAX_PAGE_SIDE_PT = 14_400;
 
 const ID_MARGIN_PT = (10 / 25.4) * POINTS_PER_INCH;
 
-export interface Placement {
+interface Placement {
   page: SourcePage;
   /** Where the edited page lies on the paper, in points from the top left. */
   rectPt: Rect;

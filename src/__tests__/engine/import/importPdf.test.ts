@@ -112,7 +112,9 @@ test.each([
   ['revision4-pdfDocEncoding.pdf', 'Miloš€'],
   ['revision5-decomposed.pdf', 'caf\u00e9'],
 ])('keeps the text of %s, whose password is %s', async (fileName, password) => {
-  const bytes = readFileSync(`test/fixtures/encrypted/${fileName}`);
+  const bytes = readFileSync(
+    require.resolve(`@test/fixtures/encrypted/${fileName}`),
+  );
 
   const { source } = await importBytes(new Uint8Array(bytes), password);
 

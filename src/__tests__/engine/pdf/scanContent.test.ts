@@ -20,6 +20,7 @@ test.each([
 test.each([
   ['a string', '(a (b) \\) /X1 Do) Tj'],
   ['kerned strings', '[(a)-2.5 (/X1 Do)3(b (/X1 Do))] TJ'],
+  ['a marked-content operator', '/P1 BMC 0.5 scn'],
   ['a comment', '% ( /X1 Do\n'],
   ['inline image data', 'BI /W 9 ID ( EI \x80\x81 /X1 Do EI'],
 ])('ignores a name inside %s', (_description, content) => {

@@ -26,7 +26,7 @@ const INLINE_COLOR_SPACE_PREFIXES = ['/CS', '/ColorSpace', '/I', '/Indexed'];
 // A string's start, a comment, a name or an operator of interest. The regular
 // expression engine skips everything else, which is most of a stream.
 const TOKEN =
-  /\(|%[^\r\n]*|\/[^\0\t\n\f\r ()<>[\]{}/%]*|(?<![A-Za-z])(?:Tf|Do|gs|sh|cs|CS|scn|SCN|BDC|DP|ID|q|Q)(?![A-Za-z])/g;
+  /\(|%[^\r\n]*|\/[^\0\t\n\f\r ()<>[\]{}/%]*|(?<![A-Za-z])(?:Tf|Do|gs|sh|cs|CS|scn|SCN|BDC|BMC|DP|ID|q|Q)(?![A-Za-z])/g;
 
 // Image data can contain `EI`, so the operator must be followed by plain text.
 const INLINE_IMAGE_END =
@@ -94,6 +94,9 @@ export function scanContent(content: string): ContentSummary {
       depth--;
     } else if (token === 'Q') {
       unmatchedRestoreCount++;
+    } else if (token === 'BMC') {
+      // Its operand is a tag, which a later `scn` must not take for a pattern.
+      lastName = '';
     } else if (token.startsWith('/')) {
       if (INLINE_COLOR_SPACE_PREFIXES.includes(lastName)) {
         resourceKeys.add(`ColorSpace${token}`);
