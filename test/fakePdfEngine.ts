@@ -38,6 +38,7 @@ export class FakePdfEngine implements PdfEngine {
   decodeCount = 0;
   private readonly fakePages = new Map<Page, FakePage>();
   private readonly completedCalls = new Set<string>();
+  private readonly preparedRenders = new Set<string>();
   private decodedPage: Page | null = null;
 
   constructor(overrides: Partial<FakePage>[]) {
@@ -69,6 +70,10 @@ export class FakePdfEngine implements PdfEngine {
         return [quality, computeImageBytes(estimatedPage, { dpi, quality })];
       }),
     );
+  }
+
+  async preparePage(page: Page, dpi: number) {
+    this.preparedRenders.add(`${page.id}/${dpi}`);
   }
 
   async measurePage(page: Page, settings: FitSettings) {
@@ -127,7 +132,10 @@ export class FakePdfEngine implements PdfEngine {
 
   private recordCall(kind: string, page: Page, { dpi, quality }: FitSettings) {
     const call = `${kind}/${page.id}/${dpi}/${quality}`;
-    if (!this.completedCalls.has(call) && page !== this.decodedPage) {
+    const isCached =
+      this.completedCalls.has(call) ||
+      this.preparedRenders.has(`${page.id}/${dpi}`);
+    if (!isCached && page !== this.decodedPage) {
       this.decodedPage = page;
       this.decodeCount++;
     }

@@ -3,6 +3,8 @@ import { MemoryFileSystem } from '@test/memoryFileSystem';
 
 /** The in-memory file system, mirrored to IndexedDB so that a reload acts as a restart. */
 export class BrowserFileSystem extends MemoryFileSystem {
+  /** About what a browser tab can hold. */
+  override capacityBytes = 2_000_000_000;
   private readonly objectUrls = new WeakMap<Uint8Array, string>();
 
   async restoreFiles(): Promise<void> {

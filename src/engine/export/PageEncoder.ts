@@ -29,6 +29,7 @@ import {
 import { renderBilevelPage, renderPage } from '../render/renderPage';
 import { setJpegDensity } from './jpegHeader';
 import { clipToSample, estimateFromSample } from './pageSample';
+import type { RenderCache } from './RenderCache';
 
 /** Longer paper gets the pixels of this length, which bounds a page's bitmap at 64 MB. */
 const MAX_PAPER_LENGTH_PT = 20 * POINTS_PER_INCH;
@@ -41,7 +42,8 @@ export interface EncodedImage {
 interface OpenPage {
   page: Page;
   layout: PageLayout;
-  resources: PageResources;
+  /** Null until the source must be decoded. */
+  resources: PageResources | null;
   imagesByDpi: Map<number, SkImage>;
 }
 
@@ -62,21 +64,24 @@ export class PageEncoder {
     private readonly context: EngineContext,
     private readonly pdfState: PdfState,
     private readonly pageSize: PageSize,
+    private readonly renderCache: RenderCache,
   ) {}
 
   async encodeJpeg(
     page: Page,
     { dpi, quality }: FitSettings,
   ): Promise<EncodedImage> {
-    const current = await this.openPage(page);
-    const image = this.getImage(current, dpi);
+    const current = this.openPage(page);
+    const image = await this.getImage(current, dpi);
     const bytes = encodeJpeg(image, quality);
     setJpegDensity(bytes, Math.ceil(computeEffectiveDpi(current.layout, dpi)));
     return { bytes, pixelSize: getImageSize(image) };
   }
 
   async encodeGroup4(page: Page, dpi: number): Promise<EncodedImage> {
-    const { layout, resources } = await this.openPage(page);
+    const current = this.openPage(page);
+    const { layout } = current;
+    const resources = await this.getResources(current);
     const pixelSize = computeImageSize(layout, dpi);
     const bytes = encodeGroup4(
       renderBilevelPage(this.context.skia, layout, resources, pixelSize),
@@ -86,12 +91,13 @@ export class PageEncoder {
 
   async estimateJpegBytes(page: Page, dpi: number): Promise<QualityCurve> {
     const { skia } = this.context;
-    const current = await this.openPage(page);
+    const current = this.openPage(page);
     // Clean B/W needs the whole page to estimate the paper's brightness.
     if (listSourcePages([page]).some(({ filter }) => filter === 'bw')) {
-      return estimateFromSample(skia, this.getImage(current, dpi));
+      return estimateFromSample(skia, await this.getImage(current, dpi));
     }
-    const { layout, resources } = current;
+    const { layout } = current;
+    const resources = await this.getResources(current);
     const pixelSize = computeImageSize(layout, dpi);
     const partialImage = drawToImage(skia, pixelSize, canvas => {
       clipToSample(skia, canvas, pixelSize);
@@ -100,38 +106,54 @@ export class PageEncoder {
     return consumeImage(partialImage, image => estimateFromSample(skia, image));
   }
 
-  closePage(): void {
-    if (this.current) {
-      this.current.imagesByDpi.forEach(image => image.dispose());
-      disposePageResources(this.current.resources);
-      this.current = null;
+  /** Renders `page` now, so that later encodes at `dpi` need no decode. */
+  async preparePage(page: Page, dpi: number): Promise<void> {
+    const { renderCache } = this;
+    if (!renderCache.hasImage(page, dpi) && (await renderCache.hasCapacity())) {
+      const image = await this.getImage(this.openPage(page), dpi);
+      await renderCache.storeImage(page, dpi, image);
     }
   }
 
-  private async openPage(page: Page): Promise<OpenPage> {
+  closePage(): void {
+    this.current?.imagesByDpi.forEach(image => image.dispose());
+    if (this.current?.resources) {
+      disposePageResources(this.current.resources);
+    }
+    this.current = null;
+  }
+
+  private openPage(page: Page): OpenPage {
     if (this.current?.page !== page) {
       this.closePage();
       const layout = computePageLayout(page, this.pageSize);
-      // One decode, at the highest dpi, serves every dpi.
-      const resources = await loadPageResources(
-        this.context,
-        this.pdfState,
-        layout,
-        computeImageSize(layout, BEST_SETTINGS.dpi),
-      );
-      this.current = { page, layout, resources, imagesByDpi: new Map() };
+      this.current = { page, layout, resources: null, imagesByDpi: new Map() };
     }
     return this.current;
   }
 
-  private getImage(
-    { layout, resources, imagesByDpi }: OpenPage,
-    dpi: number,
-  ): SkImage {
-    const pixelSize = computeImageSize(layout, dpi);
+  private async getResources(current: OpenPage): Promise<PageResources> {
+    // One decode, at the highest dpi, serves every dpi.
+    current.resources ??= await loadPageResources(
+      this.context,
+      this.pdfState,
+      current.layout,
+      computeImageSize(current.layout, BEST_SETTINGS.dpi),
+    );
+    return current.resources;
+  }
+
+  private async getImage(current: OpenPage, dpi: number): Promise<SkImage> {
+    const { page, layout, imagesByDpi } = current;
     const image =
       imagesByDpi.get(dpi) ??
-      renderPage(this.context.skia, layout, resources, pixelSize);
+      (await this.renderCache.loadImage(page, dpi)) ??
+      renderPage(
+        this.context.skia,
+        layout,
+        await this.getResources(current),
+        computeImageSize(layout, dpi),
+      );
     imagesByDpi.set(dpi, image);
     return image;
   }

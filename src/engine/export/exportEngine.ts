@@ -13,6 +13,7 @@ import type { StoredImage } from './imagePage';
 import { createOutputDraft, type OutputDraft } from './outputDraft';
 import { PageEncoder } from './PageEncoder';
 import { createProgressTracker, type ReportStep } from './progressTracker';
+import { RenderCache } from './RenderCache';
 
 export interface ExportControls {
   signal?: AbortSignal;
@@ -45,7 +46,6 @@ export function createExportEngine(
   const { fileSystem } = context;
   const isPdf = options.format === 'pdf';
   const copyablePages = isPdf ? listCopyablePages(project) : [];
-  const encoder = new PageEncoder(context, project, options.pageSize);
   const reportStep = createProgressTracker(
     project.pages,
     copyablePages,
@@ -53,6 +53,17 @@ export function createExportEngine(
   );
   // Candidates wait on disk, so memory does not grow with the page count.
   const imageDirectory = resolveCachePath(fileSystem, `encoded/${createId()}`);
+  const renderCache = new RenderCache(
+    context,
+    imageDirectory,
+    options.maxBytes ?? 0,
+  );
+  const encoder = new PageEncoder(
+    context,
+    project,
+    options.pageSize,
+    renderCache,
+  );
   const images = new Map<string, StoredImage>();
   const estimates = new Map<string, QualityCurve>();
 
@@ -106,12 +117,22 @@ export function createExportEngine(
     return curve;
   }
 
+  async function preparePage(page: Page, dpi: number): Promise<void> {
+    // A JPG page stays decoded through its own search, and Group 4 has no quality to choose.
+    if (isPdf && !isGroup4Page(page)) {
+      await yieldToEventLoop(signal);
+      await encoder.preparePage(page, dpi);
+      reportStep(page, 'prepare');
+    }
+  }
+
   return {
     copyablePages,
     reportStep,
     storeImage,
     measurePage,
     estimatePage,
+    preparePage,
     createDraft: content =>
       createOutputDraft(
         { context, pdfState: project, options, signal, storeImage },

@@ -2,7 +2,7 @@ import type { Page } from '@/types/page';
 import { sumValues } from '@/utils/sumValues';
 
 /** The share of a page's remaining work that each step completes. */
-const STEP_SHARES = { estimate: 0.25, encode: 0.4, finish: 0.95 };
+const STEP_SHARES = { estimate: 0.25, prepare: 0.4, encode: 0.4, finish: 0.95 };
 
 export type ReportStep = (page: Page, step: keyof typeof STEP_SHARES) => void;
 

@@ -4,9 +4,6 @@ import type { PdfEngine, QualityCurve } from './pdfEngine';
 
 /** Bytes grow with about this power of the dpi. */
 const DPI_EXPONENT = 1.5;
-// Typical relative errors of an estimate.
-const SAME_DPI_ERROR = 0.02;
-const OTHER_DPI_ERROR = 0.06;
 
 /** JPEG size is close to a power of the quantisation scale. The curve is constant beyond its ends. */
 function interpolateCurve(curve: QualityCurve, quality: number): number {
@@ -40,6 +37,14 @@ export class SizeModel {
     this.predictionCache.clear();
   }
 
+  hasSample(dpi: number): boolean {
+    return this.sampled.has(dpi);
+  }
+
+  prepareDpi(dpi: number): Promise<void> {
+    return this.engine.preparePage(this.page, dpi);
+  }
+
   async addMeasurement({ dpi, quality }: FitSettings): Promise<void> {
     const bytes = await this.engine.measurePage(this.page, { dpi, quality });
     this.measured.set(dpi, new Map(this.measured.get(dpi)).set(quality, bytes));
@@ -48,10 +53,6 @@ export class SizeModel {
 
   getMeasuredBytes({ dpi, quality }: FitSettings): number | undefined {
     return this.measured.get(dpi)?.get(quality);
-  }
-
-  countMeasurements(dpi: number): number {
-    return this.measured.get(dpi)?.size ?? 0;
   }
 
   /** Exact where `settings` was measured. Requires a sample at any dpi. */
@@ -63,17 +64,6 @@ export class SizeModel {
       this.estimateBytes(settings) * this.computeCorrection(settings);
     this.predictionCache.set(key, bytes);
     return bytes;
-  }
-
-  /** Returns the typical error of `predictBytes`, which is negligible after a measurement. */
-  predictErrorBytes(settings: FitSettings): number {
-    if (this.measured.has(settings.dpi)) {
-      return 0;
-    }
-    const relativeError = this.sampled.has(settings.dpi)
-      ? SAME_DPI_ERROR
-      : OTHER_DPI_ERROR;
-    return relativeError * this.predictBytes(settings);
   }
 
   private estimateBytes({ dpi, quality }: FitSettings): number {

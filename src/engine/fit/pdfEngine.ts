@@ -29,6 +29,8 @@ export interface PdfDraft {
 export interface PdfEngine<Draft extends PdfDraft = PdfDraft> {
   /** Returns the approximate bytes of the page's image at a few qualities, from a small sample. */
   estimatePage(page: Page, dpi: number): Promise<QualityCurve>;
+  /** Where storage allows, keeps the page rendered at `dpi`, so that measuring it there costs no decode. */
+  preparePage(page: Page, dpi: number): Promise<void>;
   /** Encodes the whole page and returns the exact bytes of its image. */
   measurePage(page: Page, settings: FitSettings): Promise<number>;
   createDraft(content: PdfContent): Promise<Draft>;

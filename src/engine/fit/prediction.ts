@@ -9,8 +9,6 @@ import {
 import type { SizeModel } from './SizeModel';
 
 const QUALITY_STRIDES = [16, 4, 1];
-/** Similar pages are misestimated alike, so this share of their error does not average out. */
-const COMMON_ERROR_SHARE = 0.4;
 
 /** Returns the best settings whose predicted bytes fit `maxBytes`, or null. */
 export function predictSettings(
@@ -36,18 +34,6 @@ export function predictSettings(
     }
   }
   return { dpi, quality };
-}
-
-/** Returns the typical error of the predicted total. */
-export function predictErrorBytes(
-  models: SizeModel[],
-  settings: FitSettings,
-): number {
-  const errors = models.map(model => model.predictErrorBytes(settings));
-  return Math.max(
-    Math.hypot(...errors),
-    COMMON_ERROR_SHARE * sumValues(errors),
-  );
 }
 
 /**

@@ -1,4 +1,5 @@
 import { PageEncoder } from '@/engine/export/PageEncoder';
+import { RenderCache } from '@/engine/export/RenderCache';
 import { createProject } from '@/engine/project/createProject';
 import { createTestEngineContext } from '@test/engineContext';
 import { createSolidImage, importTestImage } from '@test/fixtures/images';
@@ -8,7 +9,12 @@ async function computeEstimateError(imageBytes) {
   const context = await createTestEngineContext();
   const page = await importTestImage(context, imageBytes);
   const project = createProject({ name: 'Sample' });
-  const encoder = new PageEncoder(context, project, 'original');
+  const encoder = new PageEncoder(
+    context,
+    project,
+    'original',
+    new RenderCache(context, '/cache', 0),
+  );
   const settings = { dpi: 100, quality: 55 };
 
   const estimates = await encoder.estimateJpegBytes(page, settings.dpi);

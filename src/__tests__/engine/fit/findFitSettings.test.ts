@@ -94,8 +94,17 @@ test('returns null when quality 30 exceeds maxBytes at 100 dpi', async () => {
   expect(await findSettings(createTenPageEngine(), 499_999)).toBeNull();
 });
 
-test('decodes a page at most twice when the estimates are accurate', async () => {
+test('decodes a page once when the predicted dpi holds', async () => {
   const engine = createTenPageEngine();
+
+  await findSettings(engine, 850_000);
+
+  expect(engine.decodeCount).toBe(10);
+});
+
+test('decodes a page at most twice when the engine cannot keep renders', async () => {
+  const engine = createTenPageEngine();
+  jest.spyOn(engine, 'preparePage').mockResolvedValue();
 
   await findSettings(engine, 850_000);
 
