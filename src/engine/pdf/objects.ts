@@ -8,7 +8,6 @@ import {
   PDFNumber,
   PDFRawStream,
   PDFString,
-  typedArrayFor,
   type PDFObject,
 } from '@cantoo/pdf-lib';
 
@@ -57,13 +56,7 @@ export function getName(dict: OptionalDict, key: string): string | undefined {
   return entry instanceof PDFName ? getNameKey(entry) : undefined;
 }
 
-/** A long text, such as a field's value, may be stored as a stream. */
 export function decodeText(object: PDFObject | undefined): string | undefined {
-  if (object instanceof PDFRawStream) {
-    return decodeText(
-      PDFHexString.fromBytes(typedArrayFor(readStreamText(object))),
-    );
-  }
   if (!(object instanceof PDFString || object instanceof PDFHexString)) {
     return undefined;
   }

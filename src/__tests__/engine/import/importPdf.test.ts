@@ -146,13 +146,14 @@ test('rasterises pages that are crops of one sheet', async () => {
 });
 
 test.each([
-  ['rasterises pages that show different parts', -400, false],
-  ['copies pages that show the same part', 0, true],
-])('%s of one XObject', async (_description, offsetY, isParseable) => {
+  ['rasterises pages that show different parts', '3 0 0 8 0 -400', false],
+  ['copies pages that show the same part', '3 0 0 8 0 0', true],
+  ['copies pages that show different rotations', '0 4 -3 0 300 0', true],
+])('%s of one XObject', async (_description, matrix, isParseable) => {
   const document = await createTextDocument(['', '']);
   const Sheet = registerFormXObject(document, '0 0 100 100 re f');
-  [0, offsetY].forEach((y, pageIndex) =>
-    setPageContent(document.getPage(pageIndex), `3 0 0 8 0 ${y} cm /Sheet Do`, {
+  ['3 0 0 8 0 0', matrix].forEach((operands, pageIndex) =>
+    setPageContent(document.getPage(pageIndex), `${operands} cm /Sheet Do`, {
       XObject: { Sheet },
     }),
   );

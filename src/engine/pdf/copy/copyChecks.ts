@@ -17,6 +17,8 @@ import { copyPage } from './copyPage';
 const ASPECT_RATIO_TOLERANCE = 0.03;
 /** Content that only positions an XObject is shorter than this. */
 const MAX_PLACEMENT_BYTES = 256;
+/** The last two operands of `cm`. */
+const TRANSLATION = /\S+\s+\S+\s+cm/g;
 
 /** pdf-lib and the rasteriser repair a damaged file differently, and the applicant sees the latter. */
 export function assertSamePages(
@@ -65,21 +67,20 @@ function findSoleXObject({ dict }: ParsedPage): PDFObject | undefined {
 }
 
 /**
- * When pages show different parts of one content stream or XObject, such as a
- * tall screenshot, a copy of one contains the others.
+ * When pages are different crops or translations of one sheet, such as a tall
+ * screenshot, a copy of one contains the others. A sheet is a content stream,
+ * or an XObject at one scale and rotation.
  */
 export function assertSeparateContent({ pages }: ParsedPdf): void {
   const viewBySheet = new Map<string, string>();
   for (const page of pages) {
     const streams = getStreams(page.dict, 'Contents');
     const xObject = findSoleXObject(page);
-    const sheet = String(xObject ?? page.dict.get(PDFName.Contents));
-    const view = JSON.stringify([
-      page.cropBox,
-      xObject && streams.map(readStreamText),
-    ]);
+    const placement = xObject ? streams.map(readStreamText).join('\n') : '';
+    const sheet = `${xObject ?? page.dict.get(PDFName.Contents)} ${placement.replace(TRANSLATION, '')}`;
+    const view = JSON.stringify([page.cropBox, placement]);
     if (streams.length > 0 && view !== (viewBySheet.get(sheet) ?? view)) {
-      throw new Error(`Pages show different parts of object ${sheet}`);
+      throw new Error(`Pages show different parts of sheet ${sheet}`);
     }
     viewBySheet.set(sheet, view);
   }
