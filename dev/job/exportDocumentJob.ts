@@ -16,6 +16,7 @@ import { openInputFile } from './inputFile';
 import { JobError } from './jobError';
 import { applyPageEdit, pageEditSchema } from './pageEdits';
 import { resolveFormValues } from './resolveFormValues';
+import { hasBmpSignature } from './sharpImageConverter';
 
 export const exportDocumentJobSchema = z.object({
   task: z.literal('exportDocument'),
@@ -49,7 +50,13 @@ type ExportDocumentResult = Pick<
 > & { files: { path: string; bytes: number }[] };
 
 /** An image has a signature, while a PDF's header may follow other bytes. */
-function detectSourceType(path: string): Promise<'photo' | 'pdf'> {
+async function detectSourceType(
+  { fileSystem }: EngineContext,
+  path: string,
+): Promise<'photo' | 'pdf'> {
+  if (hasBmpSignature(await fileSystem.readFileHeader(path, 2))) {
+    return 'photo';
+  }
   return sharp(path)
     .metadata()
     .then(
@@ -65,7 +72,7 @@ async function importInput(
   return importFile(
     context,
     await openInputFile(context.fileSystem, path),
-    await detectSourceType(path),
+    await detectSourceType(context, path),
     async isRetry => (password && !isRetry ? password : null),
   );
 }

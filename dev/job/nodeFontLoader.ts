@@ -15,19 +15,20 @@ const BUNDLED_FONTS = [TEXT_FONT_FAMILY, ...SCRIPT_FONT_FAMILIES].map(
 
 // CanvasKit has no system fonts, so these stand in for a phone's.
 const SYSTEM_FONTS = [
-  {
-    family: 'NotoSansArabic',
-    path: require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
-  },
-  {
-    family: 'NotoSansDevanagari',
-    path: require.resolve('@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf'),
-  },
-  {
-    family: 'NotoSansSC',
-    path: require.resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
-  },
-];
+  'Arabic',
+  'Bengali',
+  'Devanagari',
+  'Gurmukhi',
+  'Hebrew',
+  'Thai',
+  'SC',
+  'KR',
+].map(script => ({
+  family: `NotoSans${script}`,
+  path: require.resolve(
+    `@expo-google-fonts/noto-sans-${script.toLowerCase()}/400Regular/NotoSans${script}_400Regular.ttf`,
+  ),
+}));
 
 export const nodeFontLoader: FontLoader = {
   loadFontFiles: () =>

@@ -38,7 +38,7 @@ export async function createNodeServices(
   return {
     skia,
     fileSystem,
-    imageConverter: createSharpImageConverter(fileSystem),
+    imageConverter: createSharpImageConverter(skia, fileSystem),
     pdfRasterizer: createPdfiumRasterizer(loadPdfium, fileSystem),
     fontLoader: nodeFontLoader,
   };

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { convertRectToQuad } from '@/engine/geometry/shapes';
+import { convertRectToQuad, intersectRects } from '@/engine/geometry/shapes';
 import {
   MAX_STRAIGHTEN_DEGREES,
   rotatePage,
   straightenPage,
 } from '@/engine/project/geometryEdits';
+import { FULL_RECT } from '@/engine/project/pages';
 import type { SourcePage } from '@/types/page';
 import { createId } from '@/utils/createId';
 
@@ -24,10 +25,16 @@ const cropSchema = rectSchema.refine(
   'crop must lie within the page, from 0 to 1',
 );
 
+// A rectangle in pixels or points would miss the page and give an unredacted file.
+const redactionSchema = rectSchema.refine(
+  rect => intersectRects(rect, FULL_RECT) !== null,
+  'a redaction must overlap the page, which spans 0 to 1',
+);
+
 // Strict, so that a misspelt `redactions` cannot give an unredacted file.
 export const pageEditSchema = z.strictObject({
   pageIndex: z.int().nonnegative(),
-  redactions: z.array(rectSchema).default([]),
+  redactions: z.array(redactionSchema).default([]),
   rotation: z.literal([0, 90, 180, 270]).optional(),
   crop: cropSchema.optional(),
   straighten: z

@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { getJobErrorCode } from '@dev/job/jobError';
 import { runJob } from '@dev/job/runJob';
-import { getQuadrantColors } from '@test/bitmap';
+import { encodeBmp } from '@dev/shared/encodeBmp';
+import { getColorName, getQuadrantColors } from '@test/bitmap';
 import { createQuadrantImage, createSolidImage } from '@test/fixtures/images';
 import {
   createEncryptedPdf,
@@ -29,6 +30,10 @@ beforeAll(async () => {
       .extend({ top: 100, right: 100, bottom: 100, left: 100 })
       .png()
       .toBuffer(),
+    'red.bmp': encodeBmp(Uint8Array.of(255, 0, 0, 255), {
+      width: 1,
+      height: 1,
+    }),
     'locked.pdf': createEncryptedPdf(['Secret'], 'correct'),
     'form.pdf': createFormPdf(),
     'long.pdf': createTextPdf(Array(201).fill('')),
@@ -119,6 +124,12 @@ test('recognises a PDF by its content', async () => {
   ]);
 });
 
+test('reads a BMP', async () => {
+  const [{ bitmap }] = await exportPages('red.bmp');
+
+  expect(getColorName(bitmap, 0.5, 0.5)).toBe('red');
+});
+
 test('keeps the pages of pageOrder, in that order', async () => {
   const pages = await exportPages('text.pdf', { pageOrder: [2, 0] });
 
@@ -167,6 +178,15 @@ test.each([
   ['invalid-job', 'text.pdf', { pageOrder: [3] }],
   ['invalid-job', 'text.pdf', { pageOrder: [0, 0] }],
   ['invalid-job', 'text.pdf', { pageEdits: [{ pageIndex: 0, redaction: [] }] }],
+  [
+    'invalid-job',
+    'text.pdf',
+    {
+      pageEdits: [
+        { pageIndex: 0, redactions: [{ x: 30, y: 45, w: 90, h: 20 }] },
+      ],
+    },
+  ],
   ['invalid-job', 'text.pdf', { fileName: 'text.pdf' }],
 ])('gives %s for %s with %j', async (expectedCode, inputName, fields) => {
   const job = createExportJob(inputName, fields);

@@ -42,6 +42,11 @@ test('each script font looks different', () => {
 test.each([
   ['Arabic', 'محمد', 'ليلى'],
   ['Devanagari', 'अमित', 'सीता'],
+  ['Bengali', 'কমল', 'অমর'],
+  ['Gurmukhi', 'ਕਮਲ', 'ਅਮਰ'],
+  ['Hebrew', 'דוד', 'משה'],
+  ['Thai', 'กมล', 'อมร'],
+  ['Korean', '민수', '지영'],
   ['Chinese', '李明', '王芳'],
 ])('falls back to a font that has %s', (_script, firstName, secondName) => {
   expect(
