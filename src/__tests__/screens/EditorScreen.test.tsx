@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   launchEditor,
   loadStoredProjects,
@@ -29,18 +29,22 @@ async function loadStoredPageIds() {
   return stored.pages.map(page => page.id);
 }
 
-test('shows thumbnails, never the source photos', async () => {
-  await waitFor(() =>
-    expect(
-      screen.getAllByTestId('page-thumbnail', { includeHiddenElements: true }),
-    ).toHaveLength(4),
-  );
-
-  for (const image of screen.getAllByTestId('page-thumbnail', {
+async function getImageSource(buttonName) {
+  const button = await screen.findByRole('button', { name: buttonName });
+  const image = await within(button).findByTestId('page-thumbnail', {
     includeHiddenElements: true,
-  })) {
-    expect(JSON.stringify(image.props.source)).toContain('/thumbnails/');
+  });
+  return JSON.stringify(image.props.source);
+}
+
+test('the grid and the project list show thumbnails, never the source photos', async () => {
+  for (const name of ['Page 1', 'Page 2', 'Page 3']) {
+    expect(await getImageSource(name)).toContain('/thumbnails/');
   }
+
+  await pressButton('Back');
+
+  expect(await getImageSource(/^Visa papers/)).toContain('/thumbnails/');
 });
 
 test('moves a page through a screen reader action', async () => {

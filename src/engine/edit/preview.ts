@@ -1,8 +1,4 @@
-import type {
-  BlendMode,
-  SkCanvas,
-  SkPicture,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
 import type { SkiaApi } from '@/services';
 import { resolveDataPath } from '@/storage/paths';
@@ -32,11 +28,9 @@ import {
   type PageResources,
 } from '../render/pageResources';
 import { loadAndRenderPage } from '../render/renderPage';
+import { SOURCE_IN } from '../render/skiaEnums';
 import { yieldToEventLoop } from '../scheduling';
 import type { Tool } from './scene';
-
-// Skia's enum values. Importing the enums would load React Native.
-const SOURCE_IN: BlendMode = 5;
 
 /** The longer side of A4 at 200 dpi, the sharpest export. */
 const MAX_PREVIEW_DIMENSION = 2339;
