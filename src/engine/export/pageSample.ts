@@ -1,4 +1,4 @@
-import type { ClipOp, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { SkiaApi } from '@/services';
 import type { Rect, Size } from '@/types/geometry';
 import { MAX_QUALITY, MIN_QUALITY } from '../fit/fitSettings';
@@ -11,10 +11,8 @@ import {
   getImageSize,
   readRgbaPixels,
 } from '../render/images';
+import { INTERSECT } from '../render/skiaEnums';
 import { countJpegHeaderBytes } from './jpegHeader';
-
-// Skia's enum value. Importing the enum would load React Native.
-const INTERSECT: ClipOp = 1;
 
 /** JPEG codes 16x16 blocks almost independently, so a block costs the same in a sample. */
 const BLOCK_SIZE = 16;
