@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import ar from '@/i18n/locales/ar.json';
 import de from '@/i18n/locales/de.json';
 import { getColorName } from '@test/bitmap';
@@ -26,6 +26,19 @@ async function importColors(page: Page, colors: string[]) {
   await expect(getButton(page, `Page ${colors.length}`)).toBeVisible();
 }
 
+/** The grid ignores a press until it has measured its cells and positioned each absolutely. */
+async function waitUntilDraggable(tile: Locator) {
+  await expect
+    .poll(() =>
+      tile.evaluate(
+        (element: HTMLElement) =>
+          element.closest('[style*="position: absolute"]')?.clientWidth ===
+          element.offsetWidth,
+      ),
+    )
+    .toBe(true);
+}
+
 async function readPageColors(bytes: Uint8Array) {
   const pdfPages = await readPdfPages(bytes);
   return pdfPages.map(({ bitmap }) => getColorName(bitmap, 0.5, 0.5));
@@ -33,9 +46,7 @@ async function readPageColors(bytes: Uint8Array) {
 
 test('a page dragged to the front is first in the PDF', async ({ page }) => {
   await importColors(page, ['red', 'lime', 'blue', 'yellow', 'cyan']);
-  await expect(
-    page.getByTestId('page-thumbnail').filter({ visible: true }),
-  ).toHaveCount(5);
+  await waitUntilDraggable(getButton(page, 'Page 5'));
 
   await dragPointer(
     page,
@@ -68,7 +79,7 @@ test('a right-to-left grid starts at the right and reorders by dragging', async 
     getButton(page, /^الصفحة [1١]$/),
     getButton(page, /^الصفحة [4٤]$/),
   ];
-  await expect(lastTile.getByTestId('page-thumbnail')).toBeVisible();
+  await waitUntilDraggable(firstTile);
   const firstPosition = await getPosition(firstTile);
   expect(firstPosition.x).toBeGreaterThan(page.viewportSize()!.width * 0.67);
 
