@@ -24,7 +24,8 @@ export interface PdfDraft {
 
 /**
  * The sizes that the search needs. Results are cached, so repeating a call is
- * free. One page is decoded at a time: a call for another page costs a decode.
+ * free. One page is decoded at a time: a call for another page costs a decode,
+ * unless that page was prepared at the same dpi.
  */
 export interface PdfEngine<Draft extends PdfDraft = PdfDraft> {
   /** Returns the approximate bytes of the page's image at a few qualities, from a small sample. */
